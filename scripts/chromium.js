@@ -13,15 +13,16 @@ const OFFLINE_FLAGS = [
 ];
 
 function findChromiumPath() {
-  const { CHROMIUM_PATH, PATH = "" } = process.env;
-  if (CHROMIUM_PATH) {
-    if (!fs.existsSync(CHROMIUM_PATH)) {
-      throw new Error(`CHROMIUM_PATH is "${CHROMIUM_PATH}", which does not exist.`);
+  const configuredPath = process.env.CHROMIUM_PATH;
+  if (configuredPath) {
+    if (!fs.existsSync(configuredPath)) {
+      throw new Error(`CHROMIUM_PATH is "${configuredPath}", which does not exist.`);
     }
-    return CHROMIUM_PATH;
+    return configuredPath;
   }
 
-  const executablePath = PATH.split(path.delimiter)
+  const executablePath = (process.env.PATH ?? "")
+    .split(path.delimiter)
     .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
     .find((candidatePath) => fs.existsSync(candidatePath));
   if (!executablePath) {
