@@ -1,0 +1,36 @@
+import { scheduleWidgetRedraw } from "../../modules/rollcue-background";
+import { drawAllWidgets, registerDrawHandler } from "../../widgets/drawWidgets";
+import { isSameStatus } from "../../widgets/snapshotExpiry";
+import { warnOnFailure } from "./warnOnFailure";
+
+// Android may delay an inexact alarm by 75 % of its interval, so one set for 3 minutes fires by
+// about 5. An early alarm does no harm, because it draws the live snapshot.
+const ALARM_LEAD_MS = 2 * 60_000;
+
+// A killed app gets no callback, so an alarm redraws the widget. A status that does not expire
+// sets none; otherwise each alarm would start the app only to set the next.
+async function scheduleExpiry(snapshot) {
+  if (!isSameStatus(snapshot, snapshot.expired)) {
+    await scheduleWidgetRedraw(snapshot.expiresAt - ALARM_LEAD_MS);
+  }
+}
+
+export function createAndroidWidget() {
+  function publish(snapshot) {
+    warnOnFailure(`Widget update to ${snapshot.state}`, () =>
+      Promise.all([drawAllWidgets(snapshot), scheduleExpiry(snapshot)]),
+    );
+  }
+
+  function onDrawRequest(getSnapshot) {
+    registerDrawHandler(({ widgetId, drawSnapshot }) =>
+      warnOnFailure(`Drawing of widget ${widgetId}`, async () => {
+        const snapshot = await getSnapshot();
+        drawSnapshot(snapshot);
+        await scheduleExpiry(snapshot);
+      }),
+    );
+  }
+
+  return { publish, onDrawRequest };
+}
