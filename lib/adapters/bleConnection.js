@@ -1,13 +1,15 @@
 import { BleErrorCode } from "react-native-ble-plx";
 import { convertLinkError, createTransportError, wrapBleError } from "./bleErrors";
 import { WIFI_PASSWORD_UUID, WIFI_SERVICE_UUID } from "./bleUuids";
-import { waitWithTimeout } from "./timers";
+import { waitForDelay, waitWithTimeout } from "./timers";
+import { warnOnFailure } from "./warnOnFailure";
 
 const CONNECT_TIMEOUT_MS = 15_000;
 const BOND_TIMEOUT_MS = 30_000;
 // iOS settles a cancellation only when CoreBluetooth reports the disconnect.
 const CANCEL_TIMEOUT_MS = 2_000;
-const CANCEL_RETRY_INTERVAL_MS = 50;
+const POLL_INTERVAL_MS = 50;
+const MAX_DISCONNECT_POLL_COUNT = 20;
 
 // iOS rejects with the first after cancelling a pending connect, Android with the second when
 // nothing is connected, and iOS with the third once Bluetooth is off.
@@ -68,6 +70,20 @@ export function createBleConnection(manager, deviceId) {
     return waitWithTimeout(cancellation, CANCEL_TIMEOUT_MS);
   }
 
+  /**
+   * Resolves to whether the device is disconnected. Android updates isDeviceConnected from an
+   * operation queue, so it can stay true briefly after a disconnect event or a cancellation.
+   */
+  async function waitForDisconnect() {
+    for (let pollCount = 0; pollCount < MAX_DISCONNECT_POLL_COUNT; pollCount += 1) {
+      if (!(await manager.isDeviceConnected(deviceId))) {
+        return true;
+      }
+      await waitForDelay(POLL_INTERVAL_MS);
+    }
+    return false;
+  }
+
   /** Resolves when the device is free for the next connect. Never rejects. */
   async function release() {
     // On Android, connectToDevice awaits isDeviceConnected before the native connect. A cancel in
@@ -75,12 +91,14 @@ export function createBleConnection(manager, deviceId) {
     while (pendingConnect) {
       const settlement = pendingConnect;
       await cancelNativeConnection();
-      await waitWithTimeout(settlement, CANCEL_RETRY_INTERVAL_MS);
+      await waitWithTimeout(settlement, POLL_INTERVAL_MS);
     }
     if (isStarted) {
       await cancelNativeConnection();
+      // While isDeviceConnected is true, the next connectToDevice cancels again and rejects.
+      await warnOnFailure(`Disconnect check for ${deviceId}`, waitForDisconnect);
     }
   }
 
-  return { connect, discoverServices, createBond, release };
+  return { connect, discoverServices, createBond, waitForDisconnect, release };
 }

@@ -45,7 +45,7 @@ export function createBleLink(manager, deviceId, { shouldBond, onDisconnect }) {
 
   // The event has no connection id and may belong to an earlier link to the same device.
   async function handleDisconnectEvent() {
-    if (phase !== "closed" && !(await manager.isDeviceConnected(deviceId))) {
+    if (phase !== "closed" && (await connection.waitForDisconnect())) {
       const code = phase === "bonding" ? "pairingFailed" : "failed";
       handleFailure(createTransportError(code, `Device ${deviceId} disconnected`));
     }

@@ -14,7 +14,7 @@ const SETTLE_DELAY_MS = 300;
 const DEBOUNCE_MS = 550;
 
 function setVolume(volumeManager, volume) {
-  // Android truncates to a step, so a level that it reported could round down to the step below.
+  // Android truncates to a step, so with 100 or more steps a reported level can lose one step.
   return volumeManager.setVolume(Platform.OS === "android" ? volume + 0.001 : volume);
 }
 

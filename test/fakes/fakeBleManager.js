@@ -31,13 +31,15 @@ export function createFakeBleManager({ cameras = [], platform = "ios", state = "
   const disconnectEvents = createEventSource();
   const connections = new Map();
   const monitors = new Set();
-  const faults = { disconnectEventDelayMs: 0 };
+  const faults = { disconnectEventDelayMs: 0, connectedStateLagMs: 0 };
+  const staleConnectedUntilMs = new Map();
 
   function endConnection(deviceId, error) {
     const connection = connections.get(deviceId);
     connections.delete(deviceId);
     connection.timers.forEach(clearTimeout);
     connection.link?.close();
+    staleConnectedUntilMs.set(deviceId, Date.now() + faults.connectedStateLagMs);
     connection.rejectors.forEach((reject) => reject(error));
     setTimeout(() => disconnectEvents.emit(deviceId), faults.disconnectEventDelayMs);
   }
@@ -52,9 +54,17 @@ export function createFakeBleManager({ cameras = [], platform = "ios", state = "
     });
   }
 
+  async function isDeviceConnected(deviceId) {
+    return (
+      Boolean(connections.get(deviceId)?.link) || Date.now() < staleConnectedUntilMs.get(deviceId)
+    );
+  }
+
   async function connectToDevice(deviceId, { timeout }) {
-    // The library first asks the native side whether the device is connected.
-    if (platform === "android") await waitForDelay(NATIVE_CALL_MS);
+    if (platform === "android") {
+      await waitForDelay(NATIVE_CALL_MS);
+      if (await isDeviceConnected(deviceId)) await cancelDeviceConnection(deviceId);
+    }
     if (state !== "PoweredOn") throw createBleError(102);
     if (connections.has(deviceId)) throw createBleError(203);
 
@@ -179,7 +189,7 @@ export function createFakeBleManager({ cameras = [], platform = "ios", state = "
     onStateChange,
     connectToDevice,
     cancelDeviceConnection,
-    isDeviceConnected: async (deviceId) => Boolean(connections.get(deviceId)?.link),
+    isDeviceConnected,
     // The event's error is always null, and it also follows a failed or cancelled connect.
     onDeviceDisconnected: (deviceId, listener) => ({
       remove: disconnectEvents.subscribe((id) => id === deviceId && listener(null, { id })),
