@@ -1,5 +1,8 @@
-/** The font files of both widgets. targets/widget/Info.plist lists the same file names. */
+/**
+ * The font files of both widgets; targets/widget/Info.plist lists the same file names. The paths
+ * are relative to the project because the app config, with its plugin options, ships in the app.
+ */
 module.exports = [
-  require.resolve("@expo-google-fonts/outfit/500Medium/Outfit_500Medium.ttf"),
-  require.resolve("@expo-google-fonts/outfit/700Bold/Outfit_700Bold.ttf"),
+  "./node_modules/@expo-google-fonts/outfit/500Medium/Outfit_500Medium.ttf",
+  "./node_modules/@expo-google-fonts/outfit/700Bold/Outfit_700Bold.ttf",
 ];

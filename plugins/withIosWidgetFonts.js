@@ -8,10 +8,12 @@ module.exports = function withIosWidgetFonts(config) {
   return withDangerousMod(config, [
     "ios",
     async (modConfig) => {
-      const fontDirectory = path.join(modConfig.modRequest.projectRoot, "targets/widget/fonts");
+      const { projectRoot } = modConfig.modRequest;
+      const fontDirectory = path.join(projectRoot, "targets/widget/fonts");
       await fs.mkdir(fontDirectory, { recursive: true });
       for (const fontPath of WIDGET_FONT_PATHS) {
-        await fs.copyFile(fontPath, path.join(fontDirectory, path.basename(fontPath)));
+        const outputPath = path.join(fontDirectory, path.basename(fontPath));
+        await fs.copyFile(path.join(projectRoot, fontPath), outputPath);
       }
       return modConfig;
     },

@@ -4,11 +4,13 @@ const path = require("node:path");
 const [MEDIUM_FONT_PATH, BOLD_FONT_PATH] = require("../plugins/widgetFonts");
 const { launchChromium } = require("./chromium");
 
-const OUTPUT_PATH = path.join(__dirname, "..", "assets", "widget-preview.png");
+const PROJECT_DIRECTORY = path.join(__dirname, "..");
+const OUTPUT_PATH = path.join(PROJECT_DIRECTORY, "assets", "widget-preview.png");
 const VIEWPORT = { width: 350, height: 156 };
 
 function createFontFace(fontPath, weight) {
-  const source = `url(data:font/ttf;base64,${fs.readFileSync(fontPath, "base64")})`;
+  const fontData = fs.readFileSync(path.join(PROJECT_DIRECTORY, fontPath), "base64");
+  const source = `url(data:font/ttf;base64,${fontData})`;
   return `@font-face { font-family: Outfit; font-weight: ${weight}; src: ${source}; }`;
 }
 

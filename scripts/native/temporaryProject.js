@@ -38,7 +38,6 @@ function createTemporaryProject() {
   }
 
   return {
-    resolvePath,
     readFile: (filePath) => fs.readFileSync(resolvePath(filePath), "utf8"),
     hasFile: (filePath) => fs.existsSync(resolvePath(filePath)),
     listFiles: (directory, pattern) =>
