@@ -18,7 +18,3 @@ export function readLengthValue(bytes, offset) {
   if (endOffset > bytes.length) return null;
   return { value: bytes.subarray(offset + 1, endOffset), endOffset };
 }
-
-export function formatId(id) {
-  return `0x${id.toString(16).toUpperCase().padStart(2, "0")}`;
-}

@@ -29,16 +29,14 @@ function classifyPresetMessage([featureId, actionId]) {
 }
 
 /**
- * Identifies a reassembled message as `{ type: "reply", id, isSuccess }`,
- * `{ type: "statusNotification" }` or `{ type: "presetNotification" }`. Returns null otherwise.
+ * Identifies a reassembled message as `{ type: "reply", id, isSuccess }` or
+ * `{ type: "presetNotification" }`. Returns null for any other message.
  */
 export function classifyMessage(channel, payload) {
   if (payload.length < 2) return null;
   const [id, result] = payload;
   if (channel === CHANNELS.network) return classifyPairingMessage(payload);
   if (channel === CHANNELS.query && id === PRESET_FEATURE.id) return classifyPresetMessage(payload);
-  if (channel === CHANNELS.query && id === QUERY_IDS.statusNotification) {
-    return { type: "statusNotification" };
-  }
+  if (channel === CHANNELS.query && id === QUERY_IDS.statusNotification) return null;
   return createReply(id, result === TLV_SUCCESS);
 }

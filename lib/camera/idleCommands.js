@@ -1,0 +1,74 @@
+import {
+  createLoadModeRequest,
+  createLoadPresetRequest,
+  SLEEP_REQUEST,
+} from "../protocol/requests";
+import { getAvailableModes, getCommandRefusal } from "./selectors";
+
+/** Mode, preset and sleep: the commands that need a connected camera that is not recording. */
+export function createIdleCommands({ store, getLink, showNotice, onFeedback, onSleepFailed }) {
+  function checkAllowed() {
+    const refusal = getCommandRefusal(store.getState());
+    if (refusal) showNotice(refusal);
+    return refusal === null;
+  }
+
+  async function sendCommand(request) {
+    const { outcome } = await getLink().sendRequest(request);
+    if (outcome === "rejected" || outcome === "timedOut") showNotice("notConfirmed");
+    return outcome;
+  }
+
+  // The acknowledgement can precede the status notification, and the next press must already
+  // know whether it takes a photo.
+  function applyConfirmedStatus(changes) {
+    store.setState({ status: { ...store.getState().status, ...changes } });
+  }
+
+  function getTargetMode() {
+    const { pendingMode, status } = store.getState();
+    return pendingMode ?? status.mode;
+  }
+
+  async function selectMode(mode) {
+    if (!checkAllowed() || mode === getTargetMode()) return;
+    store.setState({ pendingMode: mode });
+    const outcome = await sendCommand(createLoadModeRequest(mode));
+    if (outcome === "confirmed") {
+      applyConfirmedStatus({ mode });
+      onFeedback({ type: "mode", mode });
+    }
+    if (store.getState().pendingMode === mode) store.setState({ pendingMode: null });
+  }
+
+  /** Selects the mode `offset` positions away. With `shouldWrap` the first follows the last. */
+  function stepMode(offset, { shouldWrap }) {
+    const modes = getAvailableModes(store.getState());
+    const index = modes.indexOf(getTargetMode()) + offset;
+    const mode = shouldWrap ? modes.at(index % modes.length) : modes[index];
+    if (checkAllowed() && mode) selectMode(mode);
+  }
+
+  /** Resolves to whether the camera confirmed the load. */
+  async function loadPreset({ id, mode }) {
+    if (!checkAllowed() || store.getState().pendingPresetId !== null) return false;
+    store.setState({ pendingPresetId: id });
+    const outcome = await sendCommand(createLoadPresetRequest(id));
+    if (outcome === "confirmed") applyConfirmedStatus({ presetId: id, mode });
+    store.setState({ pendingPresetId: null });
+    return outcome === "confirmed";
+  }
+
+  async function sleep() {
+    if (store.getState().isSleepPending || !checkAllowed()) return;
+    const link = getLink();
+    store.setState({ isSleepPending: true, sleepSentAt: Date.now() });
+    const outcome = await sendCommand(SLEEP_REQUEST);
+    if (outcome === "confirmed") link.close();
+    if (outcome === "rejected") store.setState({ sleepSentAt: null });
+    store.setState({ isSleepPending: false });
+    if (link.isOpen()) onSleepFailed();
+  }
+
+  return { selectMode, stepMode, loadPreset, sleep };
+}

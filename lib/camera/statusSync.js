@@ -1,0 +1,65 @@
+import { createGetStatusesRequest, createRegisterStatusesRequest } from "../protocol/requests";
+import {
+  ENCODING_STATUS_ID,
+  getStatusIds,
+  parseStatuses,
+  UNKNOWN_STATUS,
+} from "../protocol/statuses";
+import { ENCODING_STATUS_TIMEOUT_MS } from "./timing";
+
+/** Owns `status`, `isStatusCurrent` and `updatedAt` in the session's `store`. */
+export function createStatusSync({ store, model, getLink }) {
+  const statusIds = getStatusIds(model);
+  let needsRegistration = false;
+  let lastStatusAt = 0;
+
+  /** The first statuses on a link replace the cached values; later ones hold only changes. */
+  function applyStatuses(statuses) {
+    const { status, isStatusCurrent } = store.getState();
+    lastStatusAt = Date.now();
+    store.setState({
+      status: { ...(isStatusCurrent ? status : UNKNOWN_STATUS), ...statuses },
+      isStatusCurrent: true,
+      updatedAt: lastStatusAt,
+    });
+    // A running duration without Encoding = 1 means that a notification was missed.
+    const isContradictory = isStatusCurrent && status.isEncoding === false;
+    if (isContradictory && statuses.durationSec > 0 && !("isEncoding" in statuses)) queryStatus();
+  }
+
+  // One unsupported id can fail the whole registration, and Encoding matters most.
+  async function registerSeparately(link) {
+    const otherIds = statusIds.filter((id) => id !== ENCODING_STATUS_ID);
+    for (const id of [ENCODING_STATUS_ID, ...otherIds]) {
+      const { outcome } = await link.sendRequest(createRegisterStatusesRequest([id]));
+      if (outcome !== "confirmed" && outcome !== "rejected") return outcome;
+    }
+    return "confirmed";
+  }
+
+  async function registerStatuses(link) {
+    needsRegistration = false;
+    let { outcome } = await link.sendRequest(createRegisterStatusesRequest(statusIds));
+    if (outcome === "rejected") outcome = await registerSeparately(link);
+    if (!link.isOpen()) return;
+    needsRegistration = outcome === "timedOut";
+    // A camera that reports nothing must not leave cached values on show as current.
+    if (!store.getState().isStatusCurrent) applyStatuses({});
+  }
+
+  /** Resolves to the fields that the camera returned, or null when it did not reply. */
+  async function queryStatus() {
+    const result = await getLink()?.sendRequest(createGetStatusesRequest(statusIds));
+    return result?.payload ? parseStatuses(result.payload) : null;
+  }
+
+  /** An unchanged status is never notified, so a keep-alive reply confirms the current values. */
+  function handleKeepAliveReply() {
+    store.setState({ updatedAt: Date.now() });
+    const isOverdue = Date.now() - lastStatusAt > ENCODING_STATUS_TIMEOUT_MS;
+    if (needsRegistration) registerStatuses(getLink());
+    else if (store.getState().status.isEncoding && isOverdue) queryStatus();
+  }
+
+  return { applyStatuses, registerStatuses, queryStatus, handleKeepAliveReply };
+}
