@@ -5,7 +5,7 @@ import { describeConfirmation } from "../text/messages";
 const PRESS_OPTIONS = {
   toggle: { canStart: true, canStop: true, needsStatus: true },
   start: { canStart: true, canStop: false },
-  stop: { canStart: false, canStop: true },
+  stop: { canStart: false, canStop: true, needsStatus: true },
 };
 
 /**
@@ -16,12 +16,6 @@ export function createQuickActionHandler({ stores, notifications, waitForLaunch 
   const { appStore, remoteStore, settingsStore } = stores;
   let isRunning = false;
   let lastRun = { startedAt: 0, finishedAt: 0 };
-
-  // The system can deliver a request late, so the time of the tap decides.
-  function shouldDrop(requestedAt) {
-    const wasMadeDuringRun = requestedAt >= lastRun.startedAt && requestedAt < lastRun.finishedAt;
-    return isRunning || wasMadeDuringRun || Date.now() - requestedAt > MAX_QUICK_ACTION_AGE_MS;
-  }
 
   /** Resolves to the type of the confirmed command, or null. */
   async function sendToCamera(session, { action, requestedAt }) {
@@ -46,12 +40,21 @@ export function createQuickActionHandler({ stores, notifications, waitForLaunch 
   }
 
   async function runExclusively(request) {
-    if (shouldDrop(request.requestedAt)) return false;
+    // The system can deliver a request late, so the time of the tap decides.
+    const { requestedAt } = request;
+    const wasMadeDuringRun = requestedAt >= lastRun.startedAt && requestedAt < lastRun.finishedAt;
+    if (isRunning || wasMadeDuringRun) return false;
     isRunning = true;
     const isConfirmed = await runRequest(request);
     isRunning = false;
-    lastRun = { startedAt: request.requestedAt, finishedAt: Date.now() };
+    lastRun = { startedAt: requestedAt, finishedAt: Date.now() };
     return isConfirmed;
+  }
+
+  async function processRequest(request) {
+    if (Date.now() - request.requestedAt > MAX_QUICK_ACTION_AGE_MS) return false;
+    // HiLight has its own rate limit, and an unanswered one must not cause a stop to be dropped.
+    return request.action === "hilight" ? runRequest(request) : runExclusively(request);
   }
 
   function countRequests(offset) {
@@ -61,7 +64,7 @@ export function createQuickActionHandler({ stores, notifications, waitForLaunch 
   // A dropped request counts too: its trigger has started the service, which must then be stopped.
   return async function handleQuickAction(request) {
     countRequests(1);
-    const isConfirmed = await runExclusively(request);
+    const isConfirmed = await processRequest(request);
     countRequests(-1);
     return isConfirmed;
   };
