@@ -50,7 +50,8 @@ export function createFeedback({ stores, haptics, speech, notifications }) {
       if (previousSettings.speech && !settings.speech) speech.stop();
     });
     appStore.subscribe((app, previousApp) => {
-      if (previousApp.isRemoteVisible && !app.isRemoteVisible) speech.stop();
+      const isRemoteHidden = previousApp.isRemoteVisible && !app.isRemoteVisible;
+      if (isRemoteHidden && settingsStore.getState().speech) speech.stop();
     });
   }
 
