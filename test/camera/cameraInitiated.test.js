@@ -141,6 +141,17 @@ describe("Encoding from 1 to 0 without a stop", () => {
     expect(getNotice(app).detail).toBe(expectedDetail);
   });
 
+  test("ends idle when both changes precede the start acknowledgement", async () => {
+    const app = await launchApp(createCameraOptions({ faults: { replyDelayMs: 2000 } }));
+    await pressShutter(app, 1000);
+
+    app.fakeCamera.abortCapture({ card: "error" });
+    await advanceTime(5000);
+
+    expect(app.getPhase()).toBe("idle");
+    expect(getNotice(app).detail).toBe("The card has an error.");
+  });
+
   test("adds a reason that arrives just after the end", async () => {
     const app = await launchRecordingApp();
     app.fakeCamera.abortCapture();

@@ -7,7 +7,6 @@ import {
   suspendProcess,
   waitForConnection,
   waitForPhase,
-  waitUntil,
 } from "../support/actions";
 import { countRequests, getNotice, getWriteTimes } from "../support/observations";
 import { advanceTime, launchApp, launchSleepingApp } from "../support/testApp";
@@ -29,6 +28,15 @@ describe("one press", () => {
     await pressShutter(app, 5000);
 
     expect(app.getPhase()).toBe("recording");
+    expect(app.fakeCamera.isRecording()).toBe(true);
+  });
+
+  test("made while Sleep is pending wakes the camera again and records", async () => {
+    const app = await launchApp();
+    app.getSession().sleep();
+
+    await pressShutter(app, 10_000);
+
     expect(app.fakeCamera.isRecording()).toBe(true);
   });
 
@@ -135,15 +143,12 @@ describe("when the woken camera rejects the start", () => {
 
   test("resends 500 ms after each rejection", async () => {
     const app = await launchBootingApp({ rejectsCommands: true });
-    await pressShutter(app, 5000);
+
+    await pressShutter(app, 0);
     await waitForPhase(app, "starting");
-    await waitUntil(() => app.fakeCamera.getRequests("start").at(-1).isAccepted === null);
-    await waitUntil(() => app.fakeCamera.getRequests("start").at(-1).isAccepted === false);
-    const writeCount = getWriteTimes(app, "start").length;
+    await waitForPhase(app, "idle");
 
-    const delayMs = await waitUntil(() => getWriteTimes(app, "start").length > writeCount);
-
-    expect(delayMs).toBe(500);
+    expect(await waitForPhase(app, "starting")).toBe(500);
   });
 
   test("stops resending at the 15 s limit", async () => {
