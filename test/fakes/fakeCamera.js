@@ -3,6 +3,7 @@ import { encodeAdvertisement } from "./camera/encoding";
 import { createCameraLink } from "./camera/link";
 import { createFactoryPresets, getFakeModel, GROUP_IDS } from "./camera/models";
 import { createRequestExecutor } from "./camera/requests";
+import { createEventSource } from "./eventSource";
 
 const MAX_LOG_LENGTH = 1000;
 const LINK_DROP_DELAY_MS = 600;
@@ -29,6 +30,8 @@ export const DEFAULT_FAULTS = {
   captureDelayMs: 0,
   photoDurationMs: 500,
   saveDurationMs: 0,
+  // After Sleep, the advertisement says "awake" for this long.
+  shutdownDurationMs: 0,
 };
 
 function createInitialState({ modelId = 62, name = "GoPro 4821", ...overrides }) {
@@ -44,6 +47,7 @@ function createInitialState({ modelId = 62, name = "GoPro 4821", ...overrides })
     // "on", "asleep" (advertising) or "off" (not advertising).
     power: "on",
     bootEndsAt: 0,
+    shutdownEndsAt: 0,
     isPairingMode: true,
     isBonded: false,
     batteryPercent: 82,
@@ -57,6 +61,8 @@ function createInitialState({ modelId = 62, name = "GoPro 4821", ...overrides })
     presets: createFactoryPresets(model),
     groupId: GROUP_IDS.video,
     presetId: 0,
+    // Precedes `captureStartedAt` by the capture delay.
+    captureTriggeredAt: null,
     captureStartedAt: null,
     isCountingDown: false,
     isSaving: false,
@@ -72,7 +78,8 @@ export function createFakeCamera(initialState = {}) {
   const capture = createCapture({ state, faults, onChange: publishChanges });
   const executeRequest = createRequestExecutor({ state, faults, model, capture, enterSleep });
   const requestLog = [];
-  const changeListeners = new Set();
+  const stateChanges = createEventSource();
+  const events = createEventSource();
   let link = null;
 
   function isLinked() {
@@ -85,7 +92,7 @@ export function createFakeCamera(initialState = {}) {
 
   function publishChanges() {
     if (isLinked()) link.notifyStatusChanges();
-    changeListeners.forEach((listener) => listener());
+    stateChanges.emit();
   }
 
   function logRequest(name) {
@@ -96,7 +103,10 @@ export function createFakeCamera(initialState = {}) {
   }
 
   function enterSleep() {
-    state.power = "asleep";
+    Object.assign(state, {
+      power: "asleep",
+      shutdownEndsAt: Date.now() + faults.shutdownDurationMs,
+    });
     setTimeout(link.drop, LINK_DROP_DELAY_MS);
   }
 
@@ -106,6 +116,7 @@ export function createFakeCamera(initialState = {}) {
 
   /** Accepts a connection. Returns `{ subscribe(channel), write(channel, packet), close() }`. */
   function openLink({ shouldBond, onPacket, onDrop }) {
+    events.emit({ type: "linkOpened", wasAsleep: state.power === "asleep" });
     if (state.power === "asleep") boot();
     if (shouldBond && !state.isBonded) {
       if (!state.isPairingMode) {
@@ -114,7 +125,7 @@ export function createFakeCamera(initialState = {}) {
       state.isBonded = true;
     }
     const device = { state, faults, model, executeRequest, logRequest, publishChanges };
-    link = createCameraLink({ device, onPacket, onDrop });
+    link = createCameraLink({ device, onEvent: events.emit, onPacket, onDrop });
     if (faults.droppedConnectionCount > 0) {
       faults.droppedConnectionCount -= 1;
       setTimeout(link.drop, LINK_DROP_DELAY_MS);
@@ -181,9 +192,8 @@ export function createFakeCamera(initialState = {}) {
     },
     dropLink: () => link?.drop(),
     sendPackets: (channel, packets) => link?.sendPackets(channel, packets),
-    subscribe(listener) {
-      changeListeners.add(listener);
-      return () => changeListeners.delete(listener);
-    },
+    subscribe: stateChanges.subscribe,
+    // Reports "linkOpened", "linkDropped" and each "message", before the app learns of it.
+    subscribeToEvents: events.subscribe,
   };
 }

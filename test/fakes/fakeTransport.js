@@ -11,18 +11,22 @@ function createError(code, message) {
 /**
  * A CameraTransport over the fake `cameras`. GATT operations run one at a time, as on a phone.
  * `onOperation({ type, deviceId, channel, packet })` observes each call when it is made; `type` is
- * "connect", "subscribe" or "write".
+ * "connect", "subscribe" or "write". `onScanResult(result)` observes each advertisement delivered.
  */
-export function createFakeTransport({ cameras, bluetooth, onOperation }) {
+export function createFakeTransport({ cameras, bluetooth, onOperation, onScanResult }) {
   const scans = new Set();
   let connection = null;
+  let closedConnection = null;
 
   function scan(listener, { isLowPower = false, onError } = {}) {
     const timerId = setInterval(() => {
       if (bluetooth.state !== "on") return;
       const advertisingCameras = cameras.filter((camera) => camera.isReachable());
       for (const camera of advertisingCameras) {
-        if (scans.has(entry)) listener(camera.getAdvertisement());
+        if (!scans.has(entry)) return;
+        const result = camera.getAdvertisement();
+        onScanResult?.(result);
+        listener(result);
       }
     }, ADVERTISING_INTERVAL_MS);
     const entry = { isLowPower, onError };
@@ -36,6 +40,7 @@ export function createFakeTransport({ cameras, bluetooth, onOperation }) {
   function closeConnection(error) {
     if (!connection) return;
     const { timerId, link, operations, rejectConnect } = connection;
+    if (link) closedConnection = connection;
     connection = null;
     clearTimeout(timerId);
     link?.close();
@@ -136,6 +141,9 @@ export function createFakeTransport({ cameras, bluetooth, onOperation }) {
     onNotify,
     send,
     disconnect,
+    // The native layer can hold events of a connection until after it has closed.
+    deliverLatePacket: (channel, packet) => closedConnection?.listeners[channel]?.(packet),
+    deliverLateDisconnect: () => closedConnection?.onDisconnect(createError("failed", "Late")),
     getActiveScans: () => [...scans],
     failScans: (code) => [...scans].forEach(({ onError }) => onError(createError(code, code))),
   };

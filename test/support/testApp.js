@@ -4,6 +4,7 @@ import { createServices } from "../../lib/createServices";
 import { createRepository } from "../../lib/storage/repository";
 import { SETTINGS_KEY } from "../../lib/storage/settingsStore";
 import { getFakeModel } from "../fakes/camera/models";
+import { createEventSource } from "../fakes/eventSource";
 import { createFakeCamera } from "../fakes/fakeCamera";
 import { createFakePhone } from "../fakes/fakePhone";
 import { createFakeStorage } from "../fakes/fakeStorage";
@@ -83,6 +84,8 @@ export async function createTestApp({ cameras = [{ nickname: "Helmet" }], settin
     services: null,
     // Every transport call as `{ type, deviceId, channel, packet, at }`.
     operations: [],
+    // Emits each of those calls as it is made, and each `{ type: "scanResult", ...result }`.
+    transportEvents: createEventSource(),
     getSession: () => app.services.appStore.getState().session,
     getRemote: () => app.services.remoteStore.getState(),
     getPhase: () => app.getRemote().recording.phase,
@@ -103,7 +106,11 @@ export async function createTestApp({ cameras = [{ nickname: "Helmet" }], settin
       app.transport = createFakeTransport({
         cameras: fakeCameras,
         bluetooth: app.phone.bluetooth,
-        onOperation: (operation) => app.operations.push({ ...operation, at: Date.now() }),
+        onOperation(operation) {
+          app.operations.push({ ...operation, at: Date.now() });
+          app.transportEvents.emit(operation);
+        },
+        onScanResult: (result) => app.transportEvents.emit({ type: "scanResult", ...result }),
       });
       app.services = createServices({
         ...app.phone,

@@ -25,6 +25,7 @@ export function createCapture({ state, faults, onChange }) {
   /** Returns false when the camera cannot start. */
   function start() {
     if (isBusy() || ["missing", "full", "error"].includes(state.card)) return false;
+    state.captureTriggeredAt = Date.now();
     if (faults.captureDelayMs === 0) {
       beginEncoding();
     } else {

@@ -75,7 +75,8 @@ export function encodePresetStatus(state, model) {
 }
 
 export function encodeAdvertisement(state) {
-  const flags = (state.power === "on" ? 0x01 : 0) | (state.isPairingMode ? 0x04 : 0);
+  const isAwake = state.power === "on" || Date.now() < state.shutdownEndsAt;
+  const flags = (isAwake ? 0x01 : 0) | (state.isPairingMode ? 0x04 : 0);
   return Uint8Array.of(0xf2, 0x02, 2, flags, state.modelId, 0x23, 0, 0, 0, 0, 0, 0, 0, 0x0f);
 }
 

@@ -5,7 +5,7 @@ const PROCESSING_TIME_MS = 20;
 const DURATION_UPDATE_INTERVAL_MS = 1000;
 
 /** The camera's end of one connection. Subscriptions and registrations end with it. */
-export function createCameraLink({ device, onPacket, onDrop }) {
+export function createCameraLink({ device, onEvent, onPacket, onDrop }) {
   const { state, faults, model } = device;
   const subscribedChannels = new Set();
   const notifiedStatusValues = new Map();
@@ -14,38 +14,56 @@ export function createCameraLink({ device, onPacket, onDrop }) {
   let hasPresetRegistration = false;
   let isOpen = true;
 
+  function canSend(channel) {
+    return isOpen && !faults.isUnresponsive && subscribedChannels.has(channel);
+  }
+
   /** Delivers raw packets, which lets a test inject malformed ones. */
   function sendPackets(channel, packets) {
     for (const packet of packets) {
-      if (!isOpen || faults.isUnresponsive || !subscribedChannels.has(channel)) return;
+      if (!canSend(channel)) return;
       if (faults.lostPacketCount > 0) faults.lostPacketCount -= 1;
       else onPacket(channel, packet);
     }
   }
 
-  function sendPayload(channel, payload) {
+  /** `request` is the log entry of the request that `payload` answers. */
+  function sendPayload(channel, payload, request = null) {
+    const isDelivered = canSend(channel) && faults.lostPacketCount === 0;
+    if (isOpen) onEvent({ type: "message", channel, payload, request, isDelivered });
     sendPackets(channel, splitPayload(payload, model.packetSize));
   }
 
-  function encodeStatuses(statusIds) {
+  /** Returns one `[id, length, ...value]` for each status that the camera reports. */
+  function getStatusElements(statusIds) {
     const values = encodeStatusValues(state);
     const absentIds = [...model.unsupportedStatusIds, ...faults.omittedStatusIds];
     return statusIds
       .filter((id) => values[id] && !absentIds.includes(id))
-      .flatMap((id) => [id, values[id].length, ...values[id]]);
+      .map((id) => [id, values[id].length, ...values[id]]);
+  }
+
+  function encodeStatuses(statusIds) {
+    return getStatusElements(statusIds).flat();
+  }
+
+  /** Returns the bytes of the statuses that have changed since they were last reported. */
+  function takeStatusChanges(statusIds) {
+    const elements = getStatusElements(statusIds).filter(
+      (element) => notifiedStatusValues.get(element[0]) !== element.join(),
+    );
+    elements.forEach((element) => notifiedStatusValues.set(element[0], element.join()));
+    return elements.flat();
   }
 
   function registerStatuses(statusIds) {
-    statusIds.forEach((id) => notifiedStatusValues.set(id, String(encodeStatuses([id]))));
-    return encodeStatuses(statusIds);
+    statusIds.forEach((id) => notifiedStatusValues.set(id, null));
+    return takeStatusChanges(statusIds);
   }
 
   function notifyStatusChanges() {
-    const changedIds = [...notifiedStatusValues.keys()].filter(
-      (id) => notifiedStatusValues.get(id) !== String(encodeStatuses([id])),
-    );
-    const elements = registerStatuses(changedIds);
-    if (elements.length > 0) sendPayload("query", [0x93, 0, ...elements]);
+    const changes = takeStatusChanges([...notifiedStatusValues.keys()]);
+    if (changes.length > 0) sendPayload("query", [0x93, 0, ...changes]);
   }
 
   function notifyPresetChange() {
@@ -59,7 +77,7 @@ export function createCameraLink({ device, onPacket, onDrop }) {
     const { commandDelayMs = 0, replyDelayMs = 0, losesReplies = false } = isAction ? faults : {};
 
     function sendReply(reply) {
-      if (!losesReplies) sendPayload(channel, reply);
+      if (!losesReplies) sendPayload(channel, reply, logEntry);
       device.publishChanges();
       requestQueues[channel].shift();
       if (requestQueues[channel].length > 0) processNextRequest(channel);
@@ -103,6 +121,7 @@ export function createCameraLink({ device, onPacket, onDrop }) {
   function drop() {
     if (!isOpen) return;
     close();
+    onEvent({ type: "linkDropped" });
     onDrop();
   }
 
