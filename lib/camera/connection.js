@@ -1,7 +1,7 @@
 import { openLink } from "./link";
 import { isBluetoothUsable, mayBeRecording } from "./selectors";
 import { createTimer } from "./timer";
-import { CONNECT_RETRY_DELAY_MS, CONNECT_TIMEOUT_MS, SLEEP_DISCONNECT_WINDOW_MS } from "./timing";
+import { CONNECT_RETRY_DELAY_MS, CONNECT_TIMEOUT_MS } from "./timing";
 
 /**
  * Owns `connection`, `isWaking` and `connectError` in the session's `store`, and the link behind
@@ -67,6 +67,7 @@ export function createConnection({ store, appStore, transport, deviceId, handler
       isWaking: false,
       connectError: null,
       sleepSentAt: null,
+      sleptAt: null,
     });
     handlers.onLinkReady(link, hardwareInfo);
   }
@@ -95,17 +96,12 @@ export function createConnection({ store, appStore, transport, deviceId, handler
   function handleLinkLoss(errorCode, lastSeenAt) {
     const { sleepSentAt, recording } = store.getState();
     // A camera may drop the link before it acknowledges Sleep.
-    const isAsleep =
-      sleepSentAt !== null &&
-      Date.now() - sleepSentAt <= SLEEP_DISCONNECT_WINDOW_MS &&
-      !mayBeRecording(recording);
-    handlers.onLinkLost({
-      lastSeenAt,
-      connectionState: {
-        connection: isAsleep ? "asleep" : "disconnected",
-        connectError: errorCode === "bondLost" ? "bondLost" : null,
-      },
-    });
+    const isAsleep = sleepSentAt !== null && !mayBeRecording(recording);
+    const changes = isAsleep
+      ? { connection: "asleep", sleptAt: Date.now(), updatedAt: Date.now() }
+      : { connection: "disconnected" };
+    const connectError = errorCode === "bondLost" ? "bondLost" : null;
+    handlers.onLinkLost({ lastSeenAt, connectionState: { ...changes, connectError } });
   }
 
   /** Ends the link, or cancels the running attempt without an error hint. */

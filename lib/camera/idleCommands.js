@@ -4,9 +4,18 @@ import {
   SLEEP_REQUEST,
 } from "../protocol/requests";
 import { getAvailableModes, getCommandRefusal } from "./selectors";
+import { createTimer } from "./timer";
+import { LATE_SLEEP_WINDOW_MS } from "./timing";
+
+function matchesStatus(status, expectedStatus) {
+  return Object.entries(expectedStatus).every(([name, value]) => status[name] === value);
+}
 
 /** Mode, preset and sleep: the commands that need a connected camera that is not recording. */
 export function createIdleCommands({ store, getLink, showNotice, onFeedback, onSleepFailed }) {
+  // It starts at the timeout, so a suspension just after Sleep cannot use up the window.
+  const lateSleepTimer = createTimer();
+
   function checkAllowed() {
     const refusal = getCommandRefusal(store.getState());
     if (refusal) showNotice(refusal);
@@ -20,9 +29,18 @@ export function createIdleCommands({ store, getLink, showNotice, onFeedback, onS
   }
 
   // The acknowledgement can precede the status notification, and the next press must already
-  // know whether it takes a photo.
-  function applyConfirmedStatus(changes) {
-    store.setState({ status: { ...store.getState().status, ...changes } });
+  // know whether it takes a photo. After that notification, `expectedStatus` may be out of date.
+  async function sendLoadCommand(request, expectedStatus) {
+    let wasReported = matchesStatus(store.getState().status, expectedStatus);
+    const unsubscribe = store.subscribe(({ status }) => {
+      wasReported ||= matchesStatus(status, expectedStatus);
+    });
+    const outcome = await sendCommand(request);
+    unsubscribe();
+    if (outcome === "confirmed" && !wasReported) {
+      store.setState({ status: { ...store.getState().status, ...expectedStatus } });
+    }
+    return outcome;
   }
 
   function getTargetMode() {
@@ -33,11 +51,8 @@ export function createIdleCommands({ store, getLink, showNotice, onFeedback, onS
   async function selectMode(mode) {
     if (!checkAllowed() || mode === getTargetMode()) return;
     store.setState({ pendingMode: mode });
-    const outcome = await sendCommand(createLoadModeRequest(mode));
-    if (outcome === "confirmed") {
-      applyConfirmedStatus({ mode });
-      onFeedback({ type: "mode", mode });
-    }
+    const outcome = await sendLoadCommand(createLoadModeRequest(mode), { mode });
+    if (outcome === "confirmed") onFeedback({ type: "mode", mode });
     if (store.getState().pendingMode === mode) store.setState({ pendingMode: null });
   }
 
@@ -53,19 +68,24 @@ export function createIdleCommands({ store, getLink, showNotice, onFeedback, onS
   async function loadPreset({ id, mode }) {
     if (!checkAllowed() || store.getState().pendingPresetId !== null) return false;
     store.setState({ pendingPresetId: id });
-    const outcome = await sendCommand(createLoadPresetRequest(id));
-    if (outcome === "confirmed") applyConfirmedStatus({ presetId: id, mode });
+    const outcome = await sendLoadCommand(createLoadPresetRequest(id), { presetId: id, mode });
     store.setState({ pendingPresetId: null });
     return outcome === "confirmed";
+  }
+
+  function clearSleepRequest() {
+    store.setState({ sleepSentAt: null });
   }
 
   async function sleep() {
     if (store.getState().isSleepPending || !checkAllowed()) return;
     const link = getLink();
+    lateSleepTimer.stop();
     store.setState({ isSleepPending: true, sleepSentAt: Date.now() });
     const outcome = await sendCommand(SLEEP_REQUEST);
     if (outcome === "confirmed") link.close();
-    if (outcome === "rejected") store.setState({ sleepSentAt: null });
+    if (outcome === "rejected") clearSleepRequest();
+    if (outcome === "timedOut") lateSleepTimer.start(clearSleepRequest, LATE_SLEEP_WINDOW_MS);
     store.setState({ isSleepPending: false });
     if (link.isOpen()) onSleepFailed();
   }

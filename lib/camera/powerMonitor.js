@@ -12,11 +12,10 @@ export function startPowerMonitor({ store, appStore, transport, deviceId, onAsle
     const advertisement =
       result.deviceId === deviceId && parseAdvertisement(result.manufacturerData);
     if (!advertisement) return;
-    const { connection, sleepSentAt, connectError } = store.getState();
+    const { connection, sleptAt, connectError } = store.getState();
     if (connection === "disconnected" && !advertisement.isAwake) onAsleep();
 
-    const isShuttingDown =
-      sleepSentAt !== null && Date.now() - sleepSentAt < SLEEP_ADVERTISEMENT_DELAY_MS;
+    const isShuttingDown = sleptAt !== null && Date.now() - sleptAt < SLEEP_ADVERTISEMENT_DELAY_MS;
     const canConnect = !isShuttingDown && connectError !== "bondLost";
     if (connection === "asleep" && advertisement.isAwake && canConnect) onAwake();
   }

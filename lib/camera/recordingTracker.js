@@ -12,6 +12,7 @@ export function createRecordingTracker({ store, queryStatus, onTimerEvent }) {
   const saveTimer = createTimer();
   const photoSequenceTimer = createTimer();
   let reportedStartedAt = null;
+  let isEncodingSustained = false;
 
   /** `changes` are stored together with the new recording state, so no observer sees only one. */
   function reduce(type, changes = {}) {
@@ -38,7 +39,7 @@ export function createRecordingTracker({ store, queryStatus, onTimerEvent }) {
   // Encoding is also set while a single photo is captured.
   function isCapturingPhoto() {
     const { status, recording } = store.getState();
-    return status.mode === "photo" && status.isEncoding && recording.phase === "idle";
+    return status.mode === "photo" && recording.phase === "idle" && !isEncodingSustained;
   }
 
   function isStartUnverified() {
@@ -58,10 +59,14 @@ export function createRecordingTracker({ store, queryStatus, onTimerEvent }) {
   function updateTimers() {
     runTimerWhile(isStartUnverified(), verificationTimer, verifyStart, START_VERIFICATION_DELAY_MS);
     runTimerWhile(isSaving(), saveTimer, verifySave, SAVE_TIMEOUT_MS);
+    // It runs in every phase and mode, because either can change while Encoding stays 1.
+    const { isEncoding } = store.getState().status;
+    if (!isEncoding) isEncodingSustained = false;
+    const isEncodingNew = isEncoding && !isEncodingSustained;
     runTimerWhile(
-      isCapturingPhoto(),
+      isEncodingNew,
       photoSequenceTimer,
-      adoptPhotoSequence,
+      markEncodingSustained,
       PHOTO_SEQUENCE_DELAY_MS,
     );
   }
@@ -82,8 +87,10 @@ export function createRecordingTracker({ store, queryStatus, onTimerEvent }) {
     onTimerEvent();
   }
 
-  function adoptPhotoSequence() {
-    dispatch("encodingOn");
+  function markEncodingSustained() {
+    isEncodingSustained = true;
+    followStatus();
+    updateTimers();
     onTimerEvent();
   }
 

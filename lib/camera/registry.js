@@ -58,7 +58,12 @@ export function createRegistry({
     const { store } = session;
     const mirrorState = () => remoteStore.setState(store.getState(), true);
     const stopMirroring = store.subscribe(mirrorState);
-    const stopPersistence = startSessionPersistence({ store, repository, onError: onStorageError });
+    const stopPersistence = startSessionPersistence({
+      store,
+      storedHilightCount: camera.hilightCount,
+      repository,
+      onError: onStorageError,
+    });
 
     closeOpenSession = () => {
       session.close();

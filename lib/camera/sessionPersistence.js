@@ -3,8 +3,8 @@ import { createTimer } from "./timer";
 import { STATUS_SAVE_INTERVAL_MS } from "./timing";
 
 // A restart must find these values as they were. The others may be one save interval old.
-function getUrgentValues({ connection, recording, status, isStatusCurrent }) {
-  const isAsleep = connection === "asleep";
+function getUrgentValues({ connection, isWaking, recording, status, isStatusCurrent }) {
+  const isAsleep = connection === "asleep" || isWaking;
   return [isAsleep, isStatusCurrent, recording.phase, status.mode, status.presetId].join();
 }
 
@@ -12,7 +12,7 @@ function getUrgentValues({ connection, recording, status, isStatusCurrent }) {
  * Writes the session's `store` to the database behind it: nothing waits for a write. Returns a
  * function that stops writing.
  */
-export function startSessionPersistence({ store, repository, onError }) {
+export function startSessionPersistence({ store, storedHilightCount, repository, onError }) {
   const saveTimer = createTimer();
   let previousState = store.getState();
   const { cameraId } = previousState;
@@ -36,6 +36,9 @@ export function startSessionPersistence({ store, repository, onError }) {
       repository.replacePresets(cameraId, presets).catch(onError);
     }
   }
+
+  // A process that ended while the camera was saving left the marks of a finished recording.
+  saveHilights(previousState.recording.hilightCount, storedHilightCount);
 
   const unsubscribe = store.subscribe(() => {
     const state = store.getState();

@@ -13,7 +13,10 @@ export const INITIAL_SESSION_STATE = {
   connectError: null,
   nextRetryAt: null,
   isSleepPending: false,
+  // Set while a disconnect counts as the answer to a Sleep command.
   sleepSentAt: null,
+  // When the link ended after Sleep.
+  sleptAt: null,
   // A press is waiting for the link, the status or the end of a save.
   isPressPending: false,
   recording: IDLE_RECORDING,
@@ -60,9 +63,11 @@ export function restoreSessionState(camera, model) {
 
   const { mode, presetId, batteryPercent, remainingVideoSec, remainingPhotos, sdStatus } =
     storedStatus;
+  const isAsleep = storedStatus.connection === "asleep";
   return {
     ...state,
-    connection: storedStatus.connection === "asleep" ? "asleep" : "disconnected",
+    connection: isAsleep ? "asleep" : "disconnected",
+    sleptAt: isAsleep ? storedStatus.updatedAt : null,
     recording: restoreRecording(storedStatus, hilightCount),
     status: {
       ...UNKNOWN_STATUS,
@@ -86,9 +91,10 @@ export function getConfirmedElapsedSec({ recording, updatedAt }) {
 
 /** Returns the part of the session `state` that survives a restart. */
 export function getStoredStatus(state) {
-  const { connection, recording, status, updatedAt } = state;
+  const { connection, isWaking, recording, status, updatedAt } = state;
   return {
-    connection,
+    // A wake that the end of the process interrupts must not resume at the next launch.
+    connection: isWaking ? "asleep" : connection,
     recording: recording.phase === "saving" ? "idle" : recording.phase,
     mode: status.mode,
     presetId: status.presetId,

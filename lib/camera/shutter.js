@@ -34,8 +34,7 @@ export function createShutter({ store, connection, tracker, queryStatus, onFeedb
       deadlineTimer.start(processPress, CONNECT_TIMEOUT_MS);
       if (connection.getReadyLink()) processPress();
       else connectForPress();
-      if (press && !isRequestInFlight)
-        tracker.dispatch("noticeDismissed", { isPressPending: true });
+      if (press && !press.isSent) tracker.dispatch("noticeDismissed", { isPressPending: true });
     });
   }
 
@@ -71,9 +70,9 @@ export function createShutter({ store, connection, tracker, queryStatus, onFeedb
     // The deadline also discards a press that sat in a suspended process.
     if (Date.now() >= press.deadline) return failPress();
 
-    const { recording, isStatusCurrent, isSleepPending } = store.getState();
+    const { recording, isStatusCurrent } = store.getState();
     const needsStatus = press.needsStatus || recording.phase === "uncertain";
-    if (isSleepPending || (needsStatus && !isStatusCurrent)) return;
+    if (needsStatus && !isStatusCurrent) return;
 
     if (shouldStop(recording)) return sendStop(link);
     // A press that was not a stop when it was decided must never become one while it waits.
@@ -90,9 +89,9 @@ export function createShutter({ store, connection, tracker, queryStatus, onFeedb
   }
 
   function processStart(link) {
-    const { status, isStatusCurrent } = store.getState();
-    // The camera is still saving the previous capture, or has yet to answer its stop.
-    if (status.isEncoding || isRequestInFlight) return;
+    const { status, isStatusCurrent, isSleepPending } = store.getState();
+    // The camera is still saving the previous capture, or has yet to answer a stop or Sleep.
+    if (status.isEncoding || isRequestInFlight || isSleepPending) return;
     // Only a camera that this press has just woken is expected to reject a start for no reason.
     const isRejectionFinal = !press.hasConnected || (isStatusCurrent && getCardFault(status));
     if (press.wasRejected && isRejectionFinal) failPress();

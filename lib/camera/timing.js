@@ -15,7 +15,8 @@ export const RECONNECT_DELAYS_MS = [2000, 4000, 8000, 15_000];
 export const BACKGROUND_IDLE_TIMEOUT_MS = 5 * 60_000;
 
 // Sleep
-export const SLEEP_DISCONNECT_WINDOW_MS = REQUEST_TIMEOUT_MS + INACTIVITY_TIMEOUT_MS;
+// For this long after Sleep has timed out, a disconnect still counts as its answer.
+export const LATE_SLEEP_WINDOW_MS = INACTIVITY_TIMEOUT_MS;
 // A camera keeps advertising "awake" while it shuts down.
 export const SLEEP_ADVERTISEMENT_DELAY_MS = 10_000;
 
