@@ -62,7 +62,7 @@ module.exports = {
     "./plugins/withIosAppIntents",
     "./plugins/withIosWidgetFonts",
 
-    "expo-router",
+    ["expo-router", { sitemap: false }],
     "expo-task-manager",
     // Without scene support, an app built with Xcode 27 crashes at launch.
     ["expo-build-properties", { ios: { enableSceneSupport: true } }],

@@ -5,6 +5,7 @@ export const SHUTTER_OFFLINE_COLOR = "#8E1526";
 export const SHUTTER_TEXT_COLOR = "#FFFFFF";
 export const STRIPE_COLORS = ["#A50D26", "#7D0A1D"];
 export const SCAN_COLOR = "#38BDF8";
+export const SWITCH_THUMB_COLOR = "#FFFFFF";
 export const SCRIM_COLOR = "rgba(0, 0, 0, 0.6)";
 
 export const darkPalette = {
@@ -19,7 +20,7 @@ export const darkPalette = {
   success: "#22C55E",
   warning: "#FFD166",
   error: "#F87171",
-  statusBarStyle: "light",
+  scheme: "dark",
 };
 
 export const lightPalette = {
@@ -35,7 +36,7 @@ export const lightPalette = {
   warning: "#B45309",
   // #DC2626 reaches only 4.4:1 on the surface color.
   error: "#D42020",
-  statusBarStyle: "dark",
+  scheme: "light",
 };
 
 export const recordingPalette = {
@@ -50,5 +51,5 @@ export const recordingPalette = {
   success: "#7CF5A8",
   warning: "#FFD166",
   error: "#FFFFFF",
-  statusBarStyle: "light",
+  scheme: "dark",
 };

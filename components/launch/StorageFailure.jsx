@@ -1,0 +1,48 @@
+import HardDrive from "lucide-react-native/icons/hard-drive";
+import { useState } from "react";
+import { Button } from "../Button";
+import { Dialog } from "../Dialog";
+import { useServices } from "../useServices";
+import { ErrorScreen } from "./ErrorScreen";
+
+export function StorageFailure({ isDatabaseTooNew }) {
+  const { retryLaunch, eraseDatabase } = useServices();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function handleErase() {
+    setIsConfirming(false);
+    eraseDatabase();
+  }
+
+  if (isDatabaseTooNew) {
+    return (
+      <ErrorScreen
+        icon={HardDrive}
+        title="Update Rollcue"
+        detail="Your cameras were saved by a newer version. They are untouched, and will be back once you update."
+      />
+    );
+  }
+  return (
+    <ErrorScreen
+      icon={HardDrive}
+      title="Could not open your cameras"
+      detail="Nothing was deleted. Free up space on this phone, then try again."
+    >
+      <Button label="Try again" onPress={retryLaunch} />
+      <Button
+        variant="destructive"
+        label="Erase and start over"
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <Dialog
+          title="Erase paired cameras?"
+          message="You will need to pair each camera again. Footage on the cameras is not affected."
+          confirm={{ label: "Erase", variant: "destructive", onPress: handleErase }}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </ErrorScreen>
+  );
+}
