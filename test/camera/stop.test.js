@@ -1,6 +1,13 @@
 import { mayBeRecording } from "../../lib/camera/selectors";
 import { DEFAULT_FAULTS } from "../fakes/fakeCamera";
-import { injectPacket, markHilight, pressShutter } from "../support/actions";
+import {
+  injectPacket,
+  markHilight,
+  pressShutter,
+  runQuickAction,
+  waitForPhase,
+  waitUntil,
+} from "../support/actions";
 import { countRequests, getNotice, getWriteTimes, trackPhases } from "../support/observations";
 import { advanceTime, launchRecordingApp } from "../support/testApp";
 
@@ -143,12 +150,14 @@ describe("a stop that is acknowledged while Encoding is still 1", () => {
     expect(app.fakeCamera.isRecording()).toBe(true);
   });
 
-  test("stays saving for 15 s", async () => {
-    const app = await launchSavingApp(60_000);
+  test("queries the status after 15 s", async () => {
+    const app = await launchRecordingAppWithFaults({ ignoresShutter: true });
+    await pressShutter(app, 0);
+    await waitForPhase(app, "saving");
 
-    await advanceTime(14_500);
+    const delayMs = await waitUntil(() => getWriteTimes(app, "getStatuses").length > 0);
 
-    expect(app.getPhase()).toBe("saving");
+    expect(delayMs).toBe(15_000);
   });
 
   test("returns to recording with a notice when Encoding is still 1 after 15 s", async () => {
@@ -171,11 +180,14 @@ describe("a stop that is acknowledged while Encoding is still 1", () => {
     expect(getNotice(app)).toBeNull();
   });
 
-  test("never turns a waiting start into a stop", async () => {
+  test.each([
+    ["press", (app) => pressShutter(app, 30_000)],
+    ["toggle", (app) => runQuickAction(app, "toggle")],
+  ])("never turns a waiting %s into a stop", async (_, requestStart) => {
     const app = await launchRecordingAppWithFaults({ ignoresShutter: true });
     await pressShutter(app, 5000);
 
-    await pressShutter(app, 30_000);
+    await requestStart(app);
 
     expect(countRequests(app, "stop")).toBe(1);
   });
