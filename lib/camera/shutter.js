@@ -6,7 +6,7 @@ import { CONNECT_TIMEOUT_MS, START_RESEND_DELAY_MS } from "./timing";
 /** A press never stops a recording that began after it, or that appeared just before it. */
 function canStopRecording(recording, requestedAt) {
   if (requestedAt < recording.confirmedAt) return recording.startedAt < requestedAt;
-  return requestedAt >= recording.guardEndsAt;
+  return requestedAt >= Math.max(recording.startedAt, recording.guardEndsAt);
 }
 
 /**
@@ -26,6 +26,8 @@ export function createShutter({ store, connection, tracker, queryStatus, onFeedb
    */
   function submitPress({ canStart, canStop, needsStatus = false, requestedAt = Date.now() }) {
     const { phase } = store.getState().recording;
+    // A stop replaces a press that is still waiting for the camera's status.
+    if (press && phase === "recording" && canStop && !needsStatus) discardPress();
     if (press || phase === "starting" || phase === "stopping") return Promise.resolve(null);
 
     return new Promise((resolve) => {

@@ -1,5 +1,6 @@
 import { createGetStatusesRequest, createRegisterStatusesRequest } from "../protocol/requests";
 import {
+  DURATION_STATUS_ID,
   ENCODING_STATUS_ID,
   getStatusIds,
   parseStatuses,
@@ -27,11 +28,16 @@ export function createStatusSync({ store, model, getLink }) {
     if (isContradictory && statuses.durationSec > 0 && !("isEncoding" in statuses)) queryStatus();
   }
 
-  // One unsupported id can fail the whole registration, and Encoding matters most.
+  // One unsupported id can fail the whole registration, and Encoding matters most. It is first
+  // read with the duration, from which a waiting press learns when the recording began.
   async function registerSeparately(link) {
     const otherIds = statusIds.filter((id) => id !== ENCODING_STATUS_ID);
-    for (const id of [ENCODING_STATUS_ID, ...otherIds]) {
-      const { outcome } = await link.sendRequest(createRegisterStatusesRequest([id]));
+    const requests = [
+      createGetStatusesRequest([ENCODING_STATUS_ID, DURATION_STATUS_ID]),
+      ...[ENCODING_STATUS_ID, ...otherIds].map((id) => createRegisterStatusesRequest([id])),
+    ];
+    for (const request of requests) {
+      const { outcome } = await link.sendRequest(request);
       if (outcome !== "confirmed" && outcome !== "rejected") return outcome;
     }
     return "confirmed";
@@ -53,12 +59,19 @@ export function createStatusSync({ store, model, getLink }) {
     return result?.payload ? parseStatuses(result.payload) : null;
   }
 
+  /** True when a missed Encoding notification could be hiding the start or end of a recording. */
+  function isEncodingInDoubt() {
+    const { status, recording } = store.getState();
+    if (status.isEncoding === null)
+      return recording.phase === "uncertain" || status.durationSec > 0;
+    return status.isEncoding && Date.now() - lastStatusAt > ENCODING_STATUS_TIMEOUT_MS;
+  }
+
   /** An unchanged status is never notified, so a keep-alive reply confirms the current values. */
   function handleKeepAliveReply() {
     store.setState({ updatedAt: Date.now() });
-    const isOverdue = Date.now() - lastStatusAt > ENCODING_STATUS_TIMEOUT_MS;
     if (needsRegistration) registerStatuses(getLink());
-    else if (store.getState().status.isEncoding && isOverdue) queryStatus();
+    else if (isEncodingInDoubt()) queryStatus();
   }
 
   return { applyStatuses, registerStatuses, queryStatus, handleKeepAliveReply };

@@ -24,6 +24,7 @@ const STATUS_FIELDS = [
 const MAX_VALUE_SIZE = 4;
 
 export const ENCODING_STATUS_ID = STATUS_FIELDS.find(({ name }) => name === "isEncoding").id;
+export const DURATION_STATUS_ID = STATUS_FIELDS.find(({ name }) => name === "durationSec").id;
 
 /** Every status field, with the value that means "not reported". */
 export const UNKNOWN_STATUS = {

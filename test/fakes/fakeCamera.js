@@ -179,6 +179,8 @@ export function createFakeCamera(initialState = {}) {
     openLink,
     update,
     setFaults(changes) {
+      // A duration that is already due must not be the message that a new fault loses.
+      publishChanges();
       Object.assign(faults, changes);
       publishChanges();
     },

@@ -1,4 +1,11 @@
-import { createCameraOptions, PHOTO_MODE, suspendProcess } from "../support/actions";
+import {
+  createCameraOptions,
+  createRecordingState,
+  PHOTO_MODE,
+  STATUS_IDS,
+  suspendProcess,
+  waitUntil,
+} from "../support/actions";
 import {
   advanceTime,
   CONNECT_MS,
@@ -108,4 +115,57 @@ test("a kill while the camera saves leaves no HiLight mark to the next recording
   await app.launch();
 
   expect(app.getRemote().recording).toMatchObject({ phase: "uncertain", hilightCount: 0 });
+});
+
+test("a delayed toggle does not stop a recording that replaced another unobserved", async () => {
+  const app = await launchRecordingApp();
+  await advanceTime(5000);
+  const requestedAt = Date.now();
+  await advanceTime(3000);
+  app.fakeCamera.setFaults({ lostPacketCount: 1 });
+  app.fakeCamera.pressShutterButton();
+  app.fakeCamera.pressShutterButton();
+  await advanceTime(2000);
+
+  app.phone.quickActions.request("toggle", requestedAt);
+  await advanceTime(REPLY_MS);
+
+  expect(app.fakeCamera.isRecording()).toBe(true);
+});
+
+test("a toggle learns the recording's age from a camera that refuses a status id", async () => {
+  const faults = { refusedStatusIds: [STATUS_IDS.tooCold] };
+  const options = createCameraOptions({ ...createRecordingState(60), faults });
+  const app = await launchApp({ ...options, isForeground: false });
+
+  app.phone.quickActions.request("toggle");
+  await advanceTime(WAKE_MS);
+
+  expect(app.fakeCamera.isRecording()).toBe(false);
+});
+
+test("an uncertain recording is resolved after its first Encoding status was lost", async () => {
+  const app = await launchRecordingApp();
+  app.fakeCamera.setFaults({ omittedStatusIds: [STATUS_IDS.encoding] });
+  app.fakeCamera.dropLink();
+  await advanceTime(5000);
+
+  app.fakeCamera.setFaults({ omittedStatusIds: [], lostPacketCount: 1 });
+  await advanceTime(4000);
+
+  expect(app.getPhase()).toBe("recording");
+});
+
+test("a stop does not wait for a toggle that has no status yet", async () => {
+  const app = await launchApp({ isForeground: false });
+  app.getSession().pressShutter();
+  await waitUntil(() => app.getPhase() === "recording");
+  app.fakeCamera.setFaults({ lostPacketCount: 4 });
+  app.phone.quickActions.request("toggle");
+  await advanceTime(REPLY_MS);
+
+  app.getSession().pressShutter();
+  await advanceTime(REPLY_MS);
+
+  expect(app.fakeCamera.isRecording()).toBe(false);
 });

@@ -56,13 +56,20 @@ export function createCameraLink({ device, onEvent, onPacket, onDrop }) {
     return elements.flat();
   }
 
-  function registerStatuses(statusIds) {
+  function resetNotifiedValues(statusIds) {
     statusIds.forEach((id) => notifiedStatusValues.set(id, null));
+  }
+
+  function registerStatuses(statusIds) {
+    resetNotifiedValues(statusIds);
     return takeStatusChanges(statusIds);
   }
 
   function notifyStatusChanges() {
-    const changes = takeStatusChanges([...notifiedStatusValues.keys()]);
+    const statusIds = [...notifiedStatusValues.keys()];
+    // An omitted status is notified again as soon as it is reported again.
+    resetNotifiedValues(statusIds.filter((id) => faults.omittedStatusIds.includes(id)));
+    const changes = takeStatusChanges(statusIds);
     if (changes.length > 0) sendPayload("query", [0x93, 0, ...changes]);
   }
 
