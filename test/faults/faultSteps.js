@@ -1,34 +1,6 @@
 import * as fc from "fast-check";
 import { DEFAULT_FAULTS } from "../fakes/fakeCamera";
 
-const CAMERA_FAULTS = [
-  { commandDelayMs: 1200 },
-  { commandDelayMs: 6000 },
-  { replyDelayMs: 1200 },
-  { replyDelayMs: 6000 },
-  { losesReplies: true },
-  { rejectsCommands: true },
-  { ignoresShutter: true },
-  { isUnresponsive: true },
-  { lostPacketCount: 1 },
-  { lostPacketCount: 4 },
-  { droppedConnectionCount: 2 },
-  // Encoding; duration; battery; mode.
-  { omittedStatusIds: [10] },
-  { omittedStatusIds: [13] },
-  { omittedStatusIds: [70] },
-  { omittedStatusIds: [96] },
-  { refusedStatusIds: [85] },
-  { refusesPresetQuery: true },
-  { bootDurationMs: 9000 },
-  { commandReadyDelayMs: 3000 },
-  { captureDelayMs: 4000 },
-  { photoDurationMs: 8000 },
-  { saveDurationMs: 3000 },
-  { saveDurationMs: 18_000 },
-  { shutdownDurationMs: 4000 },
-];
-
 const CAMERA_CONDITIONS = [
   { isInRange: false },
   { isHeldByOtherApp: true },
@@ -53,6 +25,15 @@ function createCameraStep({ run, ...step }) {
       if (camera) run(camera, value);
     },
   };
+}
+
+/** A step that sets the camera's fault `name` to one of `values`, until `clearFaults`. */
+function createFaultStep(name, values) {
+  return createCameraStep({
+    weight: values.length,
+    value: fc.constantFrom(...values),
+    run: (camera, value) => camera.setFaults({ [name]: value }),
+  });
 }
 
 function deliverLateEvents({ app, reportViolation }) {
@@ -81,11 +62,24 @@ export function clearFaults(simulation) {
 }
 
 export const FAULT_STEPS = {
-  setCameraFault: createCameraStep({
-    weight: 22,
-    value: fc.constantFrom(...CAMERA_FAULTS),
-    run: (camera, faults) => camera.setFaults(faults),
-  }),
+  delayCommands: createFaultStep("commandDelayMs", [1200, 6000]),
+  delayReplies: createFaultStep("replyDelayMs", [1200, 6000]),
+  loseReplies: createFaultStep("losesReplies", [true]),
+  rejectCommands: createFaultStep("rejectsCommands", [true]),
+  ignoreShutter: createFaultStep("ignoresShutter", [true]),
+  stopResponding: createFaultStep("isUnresponsive", [true]),
+  losePackets: createFaultStep("lostPacketCount", [1, 4]),
+  dropNextConnections: createFaultStep("droppedConnectionCount", [2]),
+  // Encoding; duration; battery; mode.
+  omitStatuses: createFaultStep("omittedStatusIds", [[10], [13], [70], [96]]),
+  refuseStatuses: createFaultStep("refusedStatusIds", [[85]]),
+  refusePresetQuery: createFaultStep("refusesPresetQuery", [true]),
+  delayBoot: createFaultStep("bootDurationMs", [9000]),
+  delayCommandReadiness: createFaultStep("commandReadyDelayMs", [3000]),
+  delayCapture: createFaultStep("captureDelayMs", [4000]),
+  prolongPhotos: createFaultStep("photoDurationMs", [8000]),
+  delaySave: createFaultStep("saveDurationMs", [3000, 18_000]),
+  delayShutdown: createFaultStep("shutdownDurationMs", [4000]),
   setCameraCondition: createCameraStep({
     weight: 3,
     value: fc.constantFrom(...CAMERA_CONDITIONS),

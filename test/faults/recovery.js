@@ -11,13 +11,7 @@ const PRESS_MS = 1500;
  * camera and the shutter to work. `advance(durationMs)` passes time with the invariants checked.
  */
 export function createRecoveryAssertion(simulation) {
-  const { app, events, getActiveCamera } = simulation;
-  let hasLostStatus = false;
-
-  events.subscribe(({ type, channel, isDelivered }) => {
-    if (type === "linkOpened") hasLostStatus = false;
-    if (type === "message" && channel === "query" && !isDelivered) hasLostStatus = true;
-  });
+  const { app, events, getActiveCamera, hasLostStatus } = simulation;
 
   function pressButton(trigger, press) {
     events.emit({ type: "press", trigger, requestedAt: Date.now() });
@@ -33,7 +27,7 @@ export function createRecoveryAssertion(simulation) {
       pendingMode: null,
     });
     // A lost notification of a mode change is undetectable: an idle link carries only keep-alives.
-    if (!hasLostStatus) expect(GROUP_IDS[status.mode]).toBe(camera.state.groupId);
+    if (!hasLostStatus()) expect(GROUP_IDS[status.mode]).toBe(camera.state.groupId);
   }
 
   async function assertShutterWorks(camera, advance) {

@@ -17,6 +17,8 @@ export async function createSimulation() {
   const app = await createTestApp({ cameras: CAMERAS });
   const events = createEventSource();
   let suspendedMs = 0;
+  let hasLostStatus = false;
+  let hasOmittedStatus = false;
 
   function findFakeCamera(deviceId) {
     return app.fakeCameras.find(({ state }) => state.deviceId === deviceId) ?? null;
@@ -62,9 +64,20 @@ export async function createSimulation() {
     jest.setSystemTime(Date.now() + durationMs);
   }
 
+  function trackStatusGaps({ type, channel, isDelivered, camera }) {
+    if (type === "linkOpened") {
+      hasLostStatus = false;
+      hasOmittedStatus = false;
+    }
+    if (type === "message" && channel === "query" && !isDelivered) hasLostStatus = true;
+    if (camera?.faults.omittedStatusIds.length > 0) hasOmittedStatus = true;
+  }
+
+  events.subscribe(trackStatusGaps);
   app.transportEvents.subscribe(forwardTransportEvent);
   for (const camera of app.fakeCameras) {
     camera.subscribeToEvents((event) => events.emit({ ...event, camera }));
+    camera.subscribe(() => trackStatusGaps({ camera }));
   }
 
   const violations = [];
@@ -80,6 +93,9 @@ export async function createSimulation() {
     isPairing: () => app.services.pairing.store.getState().step === "connecting",
     /** The time without suspensions, during which neither the app nor the fakes run. */
     getRunTime: () => Date.now() - suspendedMs,
+    // Both describe the current link.
+    hasLostStatus: () => hasLostStatus,
+    hasStatusGap: () => hasLostStatus || hasOmittedStatus,
     launch,
     suspend,
   };

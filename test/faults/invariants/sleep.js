@@ -14,7 +14,7 @@ export function monitorSleep({ app, events, getActiveCamera, getRunTime, reportV
   const sleepingCameras = new Set();
   const wakeDeadlines = new Map();
   let hasStorageFailed = false;
-  let hasSleepWrite = false;
+  let isSleepLastCommand = false;
 
   function markAsleep(camera) {
     if (camera?.state.power === "asleep") sleepingCameras.add(camera);
@@ -25,12 +25,14 @@ export function monitorSleep({ app, events, getActiveCamera, getRunTime, reportV
     if (wasAsleep && sleepingCameras.has(camera) && !isRequested) {
       reportViolation(`Invariant 5: ${camera.state.name} was woken without the rider's action`);
     }
-    hasSleepWrite = false;
+    isSleepLastCommand = false;
   }
 
   function handleWrite({ name, camera }) {
+    // An unanswered start that follows Sleep makes the state uncertain, whatever Sleep achieved.
+    if (name === "start") isSleepLastCommand = false;
     if (name !== "sleep") return;
-    hasSleepWrite = true;
+    isSleepLastCommand = true;
     wakeDeadlines.delete(camera);
   }
 
@@ -38,6 +40,13 @@ export function monitorSleep({ app, events, getActiveCamera, getRunTime, reportV
     wakeDeadlines.clear();
     // What the previous process could not store is no longer known.
     if (hasStorageFailed) sleepingCameras.clear();
+  }
+
+  function isSleepEvidence({ type, camera, request, isDelivered, manufacturerData }) {
+    if (type === "message") return isSleepLastCommand && isDelivered && request?.name === "sleep";
+    if (type === "linkDropped") return isSleepLastCommand && isSleepAccepted(camera);
+    if (type !== "scanResult" || camera !== getActiveCamera()) return false;
+    return !(manufacturerData[ADVERTISEMENT_STATUS_INDEX] & AWAKE_FLAG);
   }
 
   function handleEvent(event) {
@@ -51,15 +60,7 @@ export function monitorSleep({ app, events, getActiveCamera, getRunTime, reportV
     if (type === "linkOpened") handleLinkOpened(event);
     if (type === "storageFailure") hasStorageFailed = true;
     if (type === "launch") handleLaunch();
-
-    const hasAcknowledgedSleep =
-      type === "message" && event.isDelivered && event.request?.name === "sleep";
-    const hasDroppedAfterSleep = type === "linkDropped" && hasSleepWrite && isSleepAccepted(camera);
-    const hasAdvertisedSleep =
-      type === "scanResult" &&
-      camera === getActiveCamera() &&
-      !(event.manufacturerData[ADVERTISEMENT_STATUS_INDEX] & AWAKE_FLAG);
-    if (hasAcknowledgedSleep || hasDroppedAfterSleep || hasAdvertisedSleep) markAsleep(camera);
+    if (isSleepEvidence(event)) markAsleep(camera);
   }
 
   events.subscribe(handleEvent);
