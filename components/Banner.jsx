@@ -1,6 +1,6 @@
 import X from "lucide-react-native/icons/x";
-import { StyleSheet, View } from "react-native";
-import { REMOTE_TARGET_SIZE } from "../assets/themes/metrics";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { MAX_NARROW_WIDTH } from "../assets/themes/metrics";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
 import { Card } from "./Card";
@@ -11,16 +11,25 @@ import { useTheme } from "./useTheme";
 /** `action` is `{ label, onPress }`. With `onDismiss` the banner has a close button. */
 export function Banner({ icon: Icon, tone = "warning", title, detail, action, onDismiss }) {
   const palette = useTheme();
+  const hasControl = Boolean(action || onDismiss);
+  // On a narrow screen the text needs the width that the icon would take.
+  const isCrowded = useWindowDimensions().width <= MAX_NARROW_WIDTH && hasControl;
   useAnnouncement([title, detail].filter(Boolean).join(". "));
 
   return (
-    <Card role="alert">
-      <View style={styles.row}>
-        <Icon size={24} color={palette[tone]} />
-        <View accessible style={[styles.text, !action && !onDismiss && styles.lastText]}>
-          <AppText variant="action">{title}</AppText>
+    <Card role="alert" style={{ borderColor: `${palette[tone]}66` }}>
+      <View style={[styles.row, !hasControl && styles.rowWithoutControl]}>
+        {!isCrowded && <Icon size={24} color={palette[tone]} style={styles.icon} />}
+        <View accessible style={styles.text}>
+          <AppText variant="action" style={isCrowded && styles.crowdedTitle}>
+            {title}
+          </AppText>
           {Boolean(detail) && (
-            <AppText variant="caption" tone="secondaryText">
+            <AppText
+              variant="caption"
+              tone="secondaryText"
+              style={isCrowded && styles.crowdedDetail}
+            >
               {detail}
             </AppText>
           )}
@@ -33,13 +42,11 @@ export function Banner({ icon: Icon, tone = "warning", title, detail, action, on
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: REMOTE_TARGET_SIZE,
-    paddingLeft: 16,
-    flexDirection: "row",
-    alignItems: "center",
-  },
-  text: { flex: 1, paddingLeft: 12, paddingVertical: 10, gap: 1 },
-  lastText: { paddingRight: 16 },
-  action: { margin: 8, maxWidth: "45%" },
+  row: { minHeight: 64, paddingLeft: 16, flexDirection: "row", alignItems: "center" },
+  rowWithoutControl: { paddingRight: 16 },
+  icon: { marginRight: 12 },
+  text: { flex: 1, paddingVertical: 9, gap: 1 },
+  crowdedTitle: { fontSize: 15 },
+  crowdedDetail: { fontSize: 13 },
+  action: { margin: 8, maxWidth: "50%" },
 });

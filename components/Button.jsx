@@ -15,7 +15,6 @@ const VARIANTS = {
   primary: { fill: "primary", border: "primary", tone: "primaryText" },
   secondary: { fill: "surface", border: "border", tone: "text" },
   destructive: { fill: "surface", border: "border", tone: "error" },
-  plain: { tone: "secondaryText" },
 };
 
 /** `children` are drawn after the label. */
@@ -30,7 +29,7 @@ export function Button({
 }) {
   const palette = useTheme();
   const { fill, border, tone } = VARIANTS[variant];
-  const colors = { backgroundColor: palette[fill], borderColor: palette[border] ?? "transparent" };
+  const colors = { backgroundColor: palette[fill], borderColor: palette[border] };
 
   return (
     <ScalePressable

@@ -11,7 +11,7 @@ import { useTheme } from "./useTheme";
  */
 export function Dialog({ title, message, confirm, hasInput, onCancel, children }) {
   const palette = useTheme();
-  const colors = { backgroundColor: palette.background, borderColor: palette.border };
+  const colors = { backgroundColor: palette.background, borderColor: palette.tick };
 
   return (
     <Modal

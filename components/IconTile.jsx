@@ -2,10 +2,11 @@ import { StyleSheet, View } from "react-native";
 import { BORDER_WIDTH } from "../assets/themes/metrics";
 import { useTheme } from "./useTheme";
 
-export function IconTile({ icon: Icon, size = 44, tone = "text" }) {
+/** `tone` and `fill` are palette keys. */
+export function IconTile({ icon: Icon, size = 44, tone = "text", fill = "background" }) {
   const palette = useTheme();
   const shape = { width: size, height: size, borderRadius: size * 0.28 };
-  const colors = { backgroundColor: palette.background, borderColor: palette.border };
+  const colors = { backgroundColor: palette[fill], borderColor: palette.border };
 
   return (
     <View style={[styles.tile, shape, colors]}>

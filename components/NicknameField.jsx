@@ -58,6 +58,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     borderRadius: CARD_RADIUS,
     borderWidth: BORDER_WIDTH,
+    // The border already shows focus and errors.
+    outlineStyle: "solid",
     outlineWidth: 0,
   },
   error: { paddingHorizontal: 4 },

@@ -7,3 +7,4 @@ export const MIN_TARGET_SIZE = 48;
 export const REMOTE_TARGET_SIZE = 56;
 export const BUTTON_HEIGHT = 62;
 export const DISABLED_OPACITY = 0.5;
+export const MAX_NARROW_WIDTH = 359;

@@ -32,7 +32,7 @@ export function ForgetDialog({ camera, onClose }) {
       title={`Forget ${camera.nickname}?`}
       message={isRecordingPossible ? RECORDING_MESSAGE : MESSAGE}
       confirm={{
-        label: "Forget",
+        label: "Forget camera",
         variant: "destructive",
         disabled: state === "deleting",
         onPress: forgetCamera,

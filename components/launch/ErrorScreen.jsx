@@ -7,7 +7,7 @@ export function ErrorScreen({ icon, title, detail, children }) {
   return (
     <Screen footer={children}>
       <MessageView
-        illustration={<IconTile icon={icon} size={88} tone="warning" />}
+        illustration={<IconTile icon={icon} size={88} tone="warning" fill="surface" />}
         title={title}
         detail={detail}
       />

@@ -1,4 +1,5 @@
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
+import { StyleSheet } from "react-native";
 import { Button } from "../Button";
 import { IconTile } from "../IconTile";
 import { MessageView } from "../MessageView";
@@ -23,18 +24,18 @@ export function PresetListState() {
     presetsState === "loading" ? (
       <Spinner size={44} />
     ) : (
-      <IconTile icon={SlidersHorizontal} size={88} />
+      <IconTile icon={SlidersHorizontal} size={88} fill="surface" />
     );
 
   return (
     <MessageView illustration={illustration} {...MESSAGES[presetsState]}>
       {presetsState === "failed" && (
-        <Button
-          label="Retry"
-          onPress={() => session.refreshPresets()}
-          style={{ marginTop: 16, minWidth: 180 }}
-        />
+        <Button label="Retry" onPress={() => session.refreshPresets()} style={styles.retry} />
       )}
     </MessageView>
   );
 }
+
+const styles = StyleSheet.create({
+  retry: { marginTop: 16, minWidth: 180 },
+});

@@ -17,7 +17,7 @@ export function DialFace({ shape, text, isPhoto, isLocked, scale }) {
 
   const isUncertain = shape === "uncertain";
   const textStyle = {
-    maxWidth: 184 * scale,
+    maxWidth: Math.max(124, 170 * scale),
     fontSize: Math.max(15, (isUncertain ? 18 : 21) * scale),
     color: isPhoto ? palette.primaryText : SHUTTER_TEXT_COLOR,
   };

@@ -68,7 +68,7 @@ export function Remote() {
           <View style={[styles.top, { gap: layout.gap }]}>
             <RemoteHeader layout={layout} />
             <StatusRow layout={layout} />
-            <View style={styles.banner}>
+            <View style={[styles.banner, { top: layout.bannerTop }]}>
               <PaletteContext value={themePalette}>
                 <RemoteBanner />
               </PaletteContext>
@@ -88,8 +88,8 @@ export function Remote() {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, paddingHorizontal: SCREEN_MARGIN, overflow: "hidden" },
-  top: { flex: 1 },
-  // A banner grows upward over the status row, so it never covers the timer or moves the shutter.
-  banner: { position: "absolute", left: 0, right: 0, bottom: 0 },
+  top: { flex: 1, zIndex: 1 },
+  // A banner overlays the screen, so it never moves the shutter.
+  banner: { position: "absolute", left: 0, right: 0 },
   dial: { alignItems: "center" },
 });

@@ -19,9 +19,12 @@ const CONNECTION_TONES = {
   asleep: "secondaryText",
 };
 
+const MAX_FULL_SIZE_LENGTH = 13;
+
 export function RemoteHeader({ layout }) {
   const palette = useTheme();
-  const nickname = useActiveCamera()?.nickname;
+  const nickname = useActiveCamera()?.nickname ?? "";
+  const isCrowded = layout.isNarrow || nickname.length > MAX_FULL_SIZE_LENGTH;
   const connection = useRemote((remote) => remote.connection);
   const isLocked = useRemote((remote) => remote.isTouchLocked);
   const connectionLabel = CONNECTION_LABELS[connection];
@@ -42,7 +45,7 @@ export function RemoteHeader({ layout }) {
           <AppText
             variant="cameraName"
             numberOfLines={1}
-            style={[styles.nickname, layout.isNarrow && styles.narrowNickname]}
+            style={[styles.nickname, isCrowded && styles.crowdedNickname]}
           >
             {nickname}
           </AppText>
@@ -73,6 +76,6 @@ const styles = StyleSheet.create({
   camera: { flex: 1, justifyContent: "center", gap: 2 },
   line: { flexDirection: "row", alignItems: "center", gap: 6 },
   nickname: { flexShrink: 1, lineHeight: 34 },
-  narrowNickname: { fontSize: 22 },
+  crowdedNickname: { fontSize: 20 },
   dot: { width: 9, height: 9, borderRadius: 5 },
 });

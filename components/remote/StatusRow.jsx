@@ -11,9 +11,9 @@ export function StatusRow({ layout }) {
   const divider = <View style={[styles.divider, { backgroundColor: palette.border }]} />;
 
   return (
-    <View style={{ gap: layout.isCompact ? 4 : 8 }}>
-      <Card>
-        <View style={[styles.cells, { paddingVertical: layout.isCompact ? 8 : 14 }]}>
+    <View style={{ gap: layout.isCompact ? 4 : 10 }}>
+      <Card style={[styles.card, { height: layout.statusHeight }]}>
+        <View style={styles.cells}>
           <StatusCell selector={selectBatteryCell} layout={layout} />
           {divider}
           <StatusCell selector={selectRemainingCell} layout={layout} />
@@ -27,6 +27,7 @@ export function StatusRow({ layout }) {
 }
 
 const styles = StyleSheet.create({
+  card: { justifyContent: "center" },
   cells: { flexDirection: "row" },
   divider: { width: BORDER_WIDTH },
 });

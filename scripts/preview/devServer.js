@@ -18,6 +18,8 @@ async function startDevServer() {
   const url = `http://localhost:${port}`;
   const child = spawn("npm", ["run", "dev", "--", "--port", String(port)], {
     cwd: path.resolve(__dirname, "../.."),
+    // CI turns off file watching, whose refresh indicator would show in screenshots.
+    env: { ...process.env, CI: "1" },
     // Its own process group lets `stop` end Metro together with npm.
     detached: true,
     stdio: ["ignore", "pipe", "inherit"],
