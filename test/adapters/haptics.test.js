@@ -1,6 +1,7 @@
 import { impactAsync } from "expo-haptics";
+import { Vibration } from "react-native";
 import { createHaptics } from "../../lib/adapters/haptics";
-import { advanceTime, installFakeTimers, spyOnWarnings } from "./helpers";
+import { advanceTime, installFakeTimers, setPlatform, spyOnWarnings } from "./helpers";
 
 jest.mock("expo-haptics", () => ({
   impactAsync: jest.fn(),
@@ -25,7 +26,7 @@ test.each([
   ["stop", [240, 240]],
   ["photo", [120]],
   ["hilight", [120, 120, 120]],
-])("%s is felt as vibrations of %j ms", async (kind, expectedDurationsMs) => {
+])("on iOS %s is felt as vibrations of %j ms", async (kind, expectedDurationsMs) => {
   const durationsMs = [];
   let vibrationEndMs = -Infinity;
   impactAsync.mockImplementation(() => {
@@ -38,6 +39,20 @@ test.each([
   await advanceTime(1000);
 
   expect(durationsMs).toEqual(expectedDurationsMs);
+});
+
+test.each([
+  ["start", [0, 480]],
+  ["stop", [0, 240, 220, 240]],
+  ["photo", [0, 120]],
+  ["hilight", [0, 120, 120, 120, 120, 120]],
+])("on Android %s vibrates at full strength with the pattern %j", (kind, expectedPattern) => {
+  setPlatform("android");
+  const vibrate = jest.spyOn(Vibration, "vibrate");
+
+  createHaptics().play(kind);
+
+  expect(vibrate).toHaveBeenLastCalledWith(expectedPattern);
 });
 
 test("a new pattern replaces the rest of the previous one", async () => {
