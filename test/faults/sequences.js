@@ -48,6 +48,7 @@ const STEP_SUBSETS = {
     "setForeground",
     "restartApp",
   ],
+  failedStop: ["pressShutter", "pressCameraShutter", "ignoreShutter", "delaySave", "clearFaults"],
   lateSleep: [
     "sleep",
     "pressShutter",
