@@ -6,9 +6,11 @@ import { CameraCard } from "../components/cameras/CameraCard";
 import { ForgetDialog } from "../components/cameras/ForgetDialog";
 import { RenameDialog } from "../components/cameras/RenameDialog";
 import { LeaveRecordingDialog } from "../components/LeaveRecordingDialog";
-import { Screen } from "../components/Screen";
+import { ListScreen } from "../components/ListScreen";
 import { useApp, useRemote, useServices } from "../components/useServices";
 import { mayBeRecording } from "../lib/camera/selectors";
+
+const VISIBLE_CARD_COUNT = 5;
 
 export default function CamerasScreen() {
   const { registry } = useServices();
@@ -29,23 +31,29 @@ export default function CamerasScreen() {
     router.dismissTo("/");
   }
 
+  function renderCamera({ item: camera }) {
+    return (
+      <CameraCard
+        camera={camera}
+        isActive={camera.id === activeCameraId}
+        onActivate={() =>
+          needsConfirmation ? setDialog({ kind: "switch", camera }) : activateCamera(camera)
+        }
+        onRename={() => setDialog({ kind: "rename", camera })}
+        onForget={() => setDialog({ kind: "forget", camera })}
+      />
+    );
+  }
+
   return (
-    <Screen
-      title="Cameras"
-      footer={<Button label="Pair new" icon={Plus} onPress={() => router.navigate("/pair")} />}
-    >
-      {cameras.map((camera) => (
-        <CameraCard
-          key={camera.id}
-          camera={camera}
-          isActive={camera.id === activeCameraId}
-          onActivate={() =>
-            needsConfirmation ? setDialog({ kind: "switch", camera }) : activateCamera(camera)
-          }
-          onRename={() => setDialog({ kind: "rename", camera })}
-          onForget={() => setDialog({ kind: "forget", camera })}
-        />
-      ))}
+    <>
+      <ListScreen
+        title="Cameras"
+        footer={<Button label="Pair new" icon={Plus} onPress={() => router.navigate("/pair")} />}
+        data={cameras}
+        renderItem={renderCamera}
+        initialNumToRender={VISIBLE_CARD_COUNT}
+      />
       {dialog?.kind === "switch" && (
         <LeaveRecordingDialog
           confirmLabel="Switch"
@@ -55,6 +63,6 @@ export default function CamerasScreen() {
       )}
       {dialog?.kind === "rename" && <RenameDialog camera={dialog.camera} onClose={closeDialog} />}
       {dialog?.kind === "forget" && <ForgetDialog camera={dialog.camera} onClose={closeDialog} />}
-    </Screen>
+    </>
   );
 }

@@ -1,9 +1,9 @@
 import { Redirect, router, useNavigation } from "expo-router";
-import { Card } from "../components/Card";
+import { CardSegment } from "../components/CardSegment";
+import { ListScreen } from "../components/ListScreen";
 import { PresetListState } from "../components/presets/PresetListState";
 import { PresetRow } from "../components/presets/PresetRow";
 import { PresetsBanner } from "../components/presets/PresetsBanner";
-import { Screen } from "../components/Screen";
 import { useRemote, useSession } from "../components/useServices";
 import { getCommandRefusal } from "../lib/camera/selectors";
 import { MODE_LABELS } from "../lib/text/messages";
@@ -27,25 +27,28 @@ export default function PresetsScreen() {
     if (isConfirmed && navigation.isFocused()) router.back();
   }
 
+  function renderPreset({ item: preset, index }) {
+    return (
+      <CardSegment isFirst={index === 0} isLast={index === presets.length - 1}>
+        <PresetRow
+          preset={preset}
+          isActive={preset.id === activePresetId}
+          isLoading={preset.id === pendingPresetId}
+          disabled={isDisabled}
+          onPress={() => loadPreset(preset)}
+        />
+      </CardSegment>
+    );
+  }
+
   return (
-    <Screen title={mode ? `${MODE_LABELS[mode]} presets` : "Presets"}>
-      <PresetsBanner />
-      {presets.length === 0 ? (
-        <PresetListState />
-      ) : (
-        <Card role="radiogroup">
-          {presets.map((preset) => (
-            <PresetRow
-              key={preset.id}
-              preset={preset}
-              isActive={preset.id === activePresetId}
-              isLoading={preset.id === pendingPresetId}
-              disabled={isDisabled}
-              onPress={() => loadPreset(preset)}
-            />
-          ))}
-        </Card>
-      )}
-    </Screen>
+    <ListScreen
+      title={mode ? `${MODE_LABELS[mode]} presets` : "Presets"}
+      banner={<PresetsBanner />}
+      data={presets}
+      keyExtractor={({ id }) => String(id)}
+      renderItem={renderPreset}
+      ListEmptyComponent={PresetListState}
+    />
   );
 }

@@ -5,6 +5,7 @@ import { AppText } from "../AppText";
 import { Card } from "../Card";
 import { IconTile } from "../IconTile";
 import { ScalePressable } from "../ScalePressable";
+import { CONTENT_GAP } from "../ScreenFrame";
 import { useTheme } from "../useTheme";
 import { CameraStatusLine } from "./CameraStatusLine";
 
@@ -17,7 +18,7 @@ export function CameraCard({ camera, isActive, onActivate, onRename, onForget })
   ].filter(Boolean);
 
   return (
-    <Card style={isActive && { borderColor: palette.text }}>
+    <Card style={[styles.card, isActive && { borderColor: palette.text }]}>
       <View accessible style={styles.summary}>
         <IconTile icon={Camera} size={56} />
         <View style={styles.text}>
@@ -58,6 +59,7 @@ export function CameraCard({ camera, isActive, onActivate, onRename, onForget })
 }
 
 const styles = StyleSheet.create({
+  card: { marginBottom: CONTENT_GAP },
   summary: { padding: 16, flexDirection: "row", alignItems: "center", gap: 14 },
   text: { flex: 1, gap: 1 },
   titleLine: { flexDirection: "row", alignItems: "flex-start", gap: 8 },
