@@ -1,5 +1,6 @@
 import { ExtensionStorage } from "@bacons/apple-targets";
 import { createWidget } from "../../lib/adapters/widget";
+import { WIDGET_REFRESH_INTERVAL_MS } from "../../lib/camera/timing";
 import { createSnapshot, EXPIRY_MS, NOW_MS } from "../widgets/snapshots";
 
 jest.mock("@bacons/apple-targets");
@@ -68,6 +69,24 @@ test("reloads in the background when the widget has expired but the link is stil
   jest.advanceTimersByTime(EXPIRY_MS);
 
   widget.publish(createSnapshot("connected"), BACKGROUND);
+
+  expect(ExtensionStorage.reloadWidget).toHaveBeenCalledTimes(1);
+});
+
+test("reloads in the background before a live link's status expires", () => {
+  const widget = createPublishedWidget("connected");
+  jest.advanceTimersByTime(EXPIRY_MS - WIDGET_REFRESH_INTERVAL_MS);
+
+  widget.publish(createSnapshot("connected"), BACKGROUND);
+
+  expect(ExtensionStorage.reloadWidget).toHaveBeenCalledTimes(1);
+});
+
+test("reloads for a disconnect after the expiry, which a system reload may have postponed", () => {
+  const widget = createPublishedWidget("connected");
+  jest.advanceTimersByTime(EXPIRY_MS);
+
+  widget.publish(createSnapshot("disconnected"), BACKGROUND);
 
   expect(ExtensionStorage.reloadWidget).toHaveBeenCalledTimes(1);
 });
