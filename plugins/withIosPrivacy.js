@@ -1,4 +1,12 @@
-const { withEntitlementsPlist, withInfoPlist, withPlugins } = require("expo/config-plugins");
+const {
+  withEntitlementsPlist,
+  withInfoPlist,
+  withPlugins,
+  withXcodeProject,
+} = require("expo/config-plugins");
+
+const EMBED_PHASE_NAME = "Embed Foundation Extensions";
+const STRIP_PHASE_NAME = "[Expo Dev Launcher] Strip Local Network Keys for Release";
 
 // expo-notifications adds this entitlement, which local notifications do not need.
 function withoutPushEntitlement(config) {
@@ -17,6 +25,40 @@ function withoutBackgroundFetch(config) {
   });
 }
 
+// Xcode writes the app's Info.plist after it has embedded the widget. expo-dev-launcher puts its
+// strip phase before that, where a clean build has no Info.plist to edit.
+function withStripPhaseAfterInfoPlist(config) {
+  return withXcodeProject(config, (modConfig) => {
+    const project = modConfig.modResults;
+    const {
+      uuid: targetId,
+      firstTarget: { buildPhases },
+    } = project.getFirstTarget();
+    const stripIndex = buildPhases.findIndex(({ comment }) => comment === STRIP_PHASE_NAME);
+    if (stripIndex === -1) {
+      throw new Error(`The app target has no build phase "${STRIP_PHASE_NAME}"`);
+    }
+    const [stripReference] = buildPhases.splice(stripIndex, 1);
+    // @bacons/apple-targets runs later and reuses the phase of this name. Embedding after a script
+    // that has Info.plist as an input would be a dependency cycle.
+    project.addBuildPhase(
+      [],
+      "PBXCopyFilesBuildPhase",
+      EMBED_PHASE_NAME,
+      targetId,
+      "app_extension",
+    );
+    buildPhases.push(stripReference);
+    const stripPhase = project.hash.project.objects.PBXShellScriptBuildPhase[stripReference.value];
+    stripPhase.inputPaths = ['"$(TARGET_BUILD_DIR)/$(INFOPLIST_PATH)"'];
+    return modConfig;
+  });
+}
+
 module.exports = function withIosPrivacy(config) {
-  return withPlugins(config, [withoutPushEntitlement, withoutBackgroundFetch]);
+  return withPlugins(config, [
+    withoutPushEntitlement,
+    withoutBackgroundFetch,
+    withStripPhaseAfterInfoPlist,
+  ]);
 };

@@ -42,6 +42,14 @@ function checkIosProject(project) {
     assertProjectContains("Strip Local Network Keys for Release");
   });
 
+  test("runs the strip phase after Xcode has embedded the widget and written Info.plist", () => {
+    const [, appPhases] = xcodeProject.match(/buildPhases = \(([^)]*Strip Local Network[^)]*)\)/);
+    const phaseNames = appPhases.match(/Embed Foundation Extensions|Strip Local Network Keys/g);
+
+    assert.deepEqual(phaseNames, ["Embed Foundation Extensions", "Strip Local Network Keys"]);
+    assert.match(xcodeProject, /inputPaths = \(\s*"\$\(TARGET_BUILD_DIR\)\/\$\(INFOPLIST_PATH\)"/);
+  });
+
   test("gives the app the App Group and no push entitlement", () => {
     assert.deepEqual(readPlist("ios/Rollcue/Rollcue.entitlements"), expectedEntitlements);
   });
