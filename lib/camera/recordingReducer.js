@@ -194,6 +194,7 @@ function isSameRecording(state, { now, status }) {
   if (state.startedAt === null) return false;
   // Outside Video mode the duration may count output time, which says nothing about the start.
   if (status.mode !== "video" || status.durationSec === null) return true;
+  if (status.durationSec === 0) return false;
   return now - status.durationSec * 1000 <= state.lastConfirmedAt + MAX_TIMER_DRIFT_MS;
 }
 

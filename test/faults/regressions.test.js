@@ -169,3 +169,18 @@ test("a stop does not wait for a toggle that has no status yet", async () => {
 
   expect(app.fakeCamera.isRecording()).toBe(false);
 });
+
+test("a toggle does not stop a recording that began while it was connecting", async () => {
+  const app = await launchRecordingApp();
+  await advanceTime(5000);
+  await waitUntil(() => app.getRemote().updatedAt > Date.now() - 20);
+  app.fakeCamera.dropLink();
+
+  app.phone.quickActions.request("toggle");
+  app.fakeCamera.pressShutterButton();
+  await advanceTime(100);
+  app.fakeCamera.pressShutterButton();
+  await advanceTime(CONNECT_MS);
+
+  expect(app.fakeCamera.isRecording()).toBe(true);
+});
