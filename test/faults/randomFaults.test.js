@@ -2,7 +2,7 @@ import * as fc from "fast-check";
 import { runSequence } from "./runSequence";
 import { sequenceArbitrary } from "./sequences";
 
-const RUN_COUNT = Number(process.env.FAULT_RUN_COUNT ?? 700);
+const RUN_COUNT = Number(process.env.FAULT_RUN_COUNT ?? 1100);
 const SEED = Number(process.env.FAULT_SEED ?? 1);
 const TIMEOUT_MS = 120_000 + RUN_COUNT * 1000;
 

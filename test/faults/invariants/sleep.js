@@ -1,6 +1,7 @@
 const WAKING_TRIGGERS = ["shutter", "start", "stop", "toggle", "connect"];
 const CONNECT_TIMEOUT_MS = 15_000;
 const PAIRING_TIMEOUT_MS = 45_000;
+const SHUTDOWN_WINDOW_MS = 10_000;
 const ADVERTISEMENT_STATUS_INDEX = 3;
 const AWAKE_FLAG = 0x01;
 
@@ -13,6 +14,7 @@ const AWAKE_FLAG = 0x01;
 export function monitorSleep({ app, events, getActiveCamera, getRunTime, reportViolation }) {
   const sleepingCameras = new Set();
   const wakeDeadlines = new Map();
+  const sleepWriteTimes = new Map();
   let hasStorageFailed = false;
   let isSleepLastCommand = false;
 
@@ -34,6 +36,15 @@ export function monitorSleep({ app, events, getActiveCamera, getRunTime, reportV
     if (name !== "sleep") return;
     isSleepLastCommand = true;
     wakeDeadlines.delete(camera);
+    sleepWriteTimes.set(camera, Date.now());
+  }
+
+  // A camera that still advertises "awake" this long after Sleep looks like one that was turned on.
+  function handleScanResult({ camera, manufacturerData }) {
+    const isShuttingDown = Date.now() - sleepWriteTimes.get(camera) < SHUTDOWN_WINDOW_MS;
+    if (camera !== getActiveCamera()) return;
+    if (!(manufacturerData[ADVERTISEMENT_STATUS_INDEX] & AWAKE_FLAG)) markAsleep(camera);
+    else if (!isShuttingDown) sleepingCameras.delete(camera);
   }
 
   function handleLaunch() {
@@ -42,11 +53,9 @@ export function monitorSleep({ app, events, getActiveCamera, getRunTime, reportV
     if (hasStorageFailed) sleepingCameras.clear();
   }
 
-  function isSleepEvidence({ type, camera, request, isDelivered, manufacturerData }) {
-    if (type === "message") return isSleepLastCommand && isDelivered && request?.name === "sleep";
-    if (type === "linkDropped") return isSleepLastCommand && isSleepAccepted(camera);
-    if (type !== "scanResult" || camera !== getActiveCamera()) return false;
-    return !(manufacturerData[ADVERTISEMENT_STATUS_INDEX] & AWAKE_FLAG);
+  function isSleepAnswer({ type, camera, request, isDelivered }) {
+    if (type === "message") return isDelivered && request?.name === "sleep";
+    return type === "linkDropped" && isSleepAccepted(camera);
   }
 
   function handleEvent(event) {
@@ -60,7 +69,8 @@ export function monitorSleep({ app, events, getActiveCamera, getRunTime, reportV
     if (type === "linkOpened") handleLinkOpened(event);
     if (type === "storageFailure") hasStorageFailed = true;
     if (type === "launch") handleLaunch();
-    if (isSleepEvidence(event)) markAsleep(camera);
+    if (type === "scanResult") handleScanResult(event);
+    if (isSleepLastCommand && isSleepAnswer(event)) markAsleep(camera);
   }
 
   events.subscribe(handleEvent);
