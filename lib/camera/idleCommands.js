@@ -12,7 +12,14 @@ function matchesStatus(status, expectedStatus) {
 }
 
 /** Mode, preset and sleep: the commands that need a connected camera that is not recording. */
-export function createIdleCommands({ store, getLink, showNotice, onFeedback, onSleepFailed }) {
+export function createIdleCommands({
+  store,
+  getLink,
+  tracker,
+  showNotice,
+  onFeedback,
+  onSleepFailed,
+}) {
   // It starts at the timeout, so a suspension just after Sleep cannot use up the window.
   const lateSleepTimer = createTimer();
 
@@ -39,6 +46,7 @@ export function createIdleCommands({ store, getLink, showNotice, onFeedback, onS
     unsubscribe();
     if (outcome === "confirmed" && !wasReported) {
       store.setState({ status: { ...store.getState().status, ...expectedStatus } });
+      tracker.handleStatuses(expectedStatus);
     }
     return outcome;
   }

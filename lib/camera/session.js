@@ -56,7 +56,7 @@ export function createSession({ camera, transport, appStore, settingsStore, onFe
     onTimerEvent: () => shutter.processPress(),
   });
   const shutter = createShutter({ store, connection, tracker, queryStatus, onFeedback });
-  const commandContext = { store, getLink, showNotice, onFeedback };
+  const commandContext = { store, getLink, tracker, showNotice, onFeedback };
 
   // The order keeps everything that a press does not need behind its write.
   async function setUpLink(link, { firmware }) {
@@ -146,7 +146,7 @@ export function createSession({ camera, transport, appStore, settingsStore, onFe
     pressShutter,
     submitPress: shutter.submitPress,
     cancelPress: shutter.cancelPress,
-    markHilight: createHilightMarker({ ...commandContext, tracker }),
+    markHilight: createHilightMarker(commandContext),
     ...createIdleCommands({ ...commandContext, onSleepFailed: shutter.processPress }),
     refreshPresets: presetSync.refreshPresets,
     setTouchLock: (isLocked) =>

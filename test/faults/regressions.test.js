@@ -18,6 +18,8 @@ import {
 
 // Interleavings too rare for the short random run to reach reliably.
 
+const MODE_STATUS_ID = 96;
+
 test("a stop does not wait for an unanswered Sleep", async () => {
   const app = await launchApp();
   app.fakeCamera.setFaults({ commandDelayMs: 6000 });
@@ -183,4 +185,16 @@ test("a toggle does not stop a recording that began while it was connecting", as
   await advanceTime(CONNECT_MS);
 
   expect(app.fakeCamera.isRecording()).toBe(true);
+});
+
+test("a recording is shown as soon as an acknowledgement rules out Photo mode", async () => {
+  const app = await launchApp(createCameraOptions(PHOTO_MODE));
+  app.fakeCamera.setFaults({ replyDelayMs: 500, omittedStatusIds: [MODE_STATUS_ID] });
+  app.getSession().selectMode("video");
+  await advanceTime(REPLY_MS);
+
+  app.fakeCamera.pressShutterButton();
+  await advanceTime(REPLY_MS);
+
+  expect(app.getPhase()).toBe("recording");
 });
