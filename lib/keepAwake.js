@@ -5,7 +5,7 @@ export function startKeepAwake({ stores, keepAwake }) {
   const { appStore, remoteStore, settingsStore } = stores;
   let isActive = false;
 
-  function update() {
+  function updateKeepAwake() {
     // Android can hold the screen on only while an activity is showing.
     const isNeeded =
       appStore.getState().isForeground &&
@@ -17,5 +17,5 @@ export function startKeepAwake({ stores, keepAwake }) {
     else keepAwake.deactivate();
   }
 
-  [appStore, remoteStore, settingsStore].forEach((store) => store.subscribe(update));
+  [appStore, remoteStore, settingsStore].forEach((store) => store.subscribe(updateKeepAwake));
 }

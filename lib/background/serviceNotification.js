@@ -42,7 +42,7 @@ export function startServiceNotification({ stores, backgroundService }) {
   let publishedKey = JSON.stringify(null);
   let isUpdateScheduled = false;
 
-  function update() {
+  function updateService() {
     isUpdateScheduled = false;
     const app = appStore.getState();
     const content = getServiceContent(app, remoteStore.getState());
@@ -59,7 +59,7 @@ export function startServiceNotification({ stores, backgroundService }) {
   function scheduleUpdate() {
     if (isUpdateScheduled) return;
     isUpdateScheduled = true;
-    Promise.resolve().then(update);
+    Promise.resolve().then(updateService);
   }
 
   appStore.subscribe(scheduleUpdate);

@@ -14,7 +14,7 @@ export function startWidgetPublisher({ stores, widget, waitForLaunch }) {
     return { camera: findCamera(cameras, remote.cameraId), remote, isForeground, now: Date.now() };
   }
 
-  function update() {
+  function publishIfChanged() {
     if (appStore.getState().launchState !== "ready") return;
     const inputs = getInputs();
     const key = getWidgetKey(inputs);
@@ -32,6 +32,6 @@ export function startWidgetPublisher({ stores, widget, waitForLaunch }) {
     await waitForLaunch();
     return createWidgetSnapshot(getInputs());
   });
-  appStore.subscribe(update);
-  remoteStore.subscribe(update);
+  appStore.subscribe(publishIfChanged);
+  remoteStore.subscribe(publishIfChanged);
 }

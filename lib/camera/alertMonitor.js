@@ -1,10 +1,12 @@
 import { shallow } from "zustand/vanilla/shallow";
 import { UNKNOWN_STATUS } from "../protocol/statuses";
 import { evaluateAlerts } from "./alertRules";
+import { createTimer } from "./timer";
 
 /** Owns `alertIds` in the session's `store`, and reports each new alert and recording notice. */
 export function createAlertMonitor({ store, onFeedback }) {
   const dismissedIds = new Set();
+  const deferralTimer = createTimer();
   let history = {};
   let lastNotice = null;
   let unsubscribe = null;
@@ -16,31 +18,46 @@ export function createAlertMonitor({ store, onFeedback }) {
     if (isNew) onFeedback({ type: "notice", notice });
   }
 
-  function update() {
+  function updateAlerts() {
     const { recording, status, isStatusCurrent, alertIds } = store.getState();
     reportNotice(recording);
 
     // Cached values raise no alert: the camera may have cooled down or been recharged since.
-    const state = { recording, status: isStatusCurrent ? status : UNKNOWN_STATUS };
+    const state = { recording, isStatusCurrent, status: isStatusCurrent ? status : UNKNOWN_STATUS };
     const result = evaluateAlerts(history, state, Date.now());
     history = result.history;
     for (const id of result.firedIds) {
       dismissedIds.delete(id);
       onFeedback({ type: "alert", id });
     }
+    scheduleDeferredAlerts(result.activeIds);
 
     const visibleIds = result.activeIds.filter((id) => !dismissedIds.has(id));
-    if (!shallow(visibleIds, alertIds)) store.setState({ alertIds: visibleIds });
+    if (result.firedIds.length > 0)
+      store.setState({ alertIds: visibleIds, lastAlertAt: Date.now() });
+    else if (!shallow(visibleIds, alertIds)) store.setState({ alertIds: visibleIds });
+  }
+
+  // Without a link nothing else may change the store before a deferred alert is due.
+  function scheduleDeferredAlerts(activeIds) {
+    const dueTimes = activeIds.map((id) => history[id].deferredUntil).filter(Boolean);
+    if (dueTimes.length > 0) deferralTimer.start(updateAlerts, Math.min(...dueTimes) - Date.now());
+    else deferralTimer.stop();
   }
 
   function dismissAlert(id) {
     dismissedIds.add(id);
-    update();
+    updateAlerts();
   }
 
   function start() {
-    unsubscribe = store.subscribe(update);
+    unsubscribe = store.subscribe(updateAlerts);
   }
 
-  return { start, stop: () => unsubscribe(), dismissAlert };
+  function stop() {
+    unsubscribe();
+    deferralTimer.stop();
+  }
+
+  return { start, stop, dismissAlert };
 }

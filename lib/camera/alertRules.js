@@ -1,5 +1,5 @@
 import { getBatteryPercent } from "./selectors";
-import { ALERT_REARM_DELAY_MS } from "./timing";
+import { ALERT_REARM_DELAY_MS, ALERT_RECURRENCE_DELAY_MS } from "./timing";
 
 export const LOW_BATTERY_PERCENT = 20;
 export const CRITICAL_BATTERY_PERCENT = 10;
@@ -36,7 +36,8 @@ function createBatteryRule(id, thresholdPercent) {
 const ALERT_RULES = [
   {
     id: "linkLost",
-    isActive: ({ recording }) => recording.phase === "uncertain" && recording.wasInterrupted,
+    isActive: ({ recording, isStatusCurrent }) =>
+      recording.phase === "uncertain" && recording.wasInterrupted && !isStatusCurrent,
     isClear: ({ recording }) => recording.phase !== "uncertain",
   },
   createCardRule("cardMissing", "missing"),
@@ -57,10 +58,17 @@ const ALERT_RULES = [
   createFlagRule("cardSlow", "isCardSlow"),
 ];
 
+/** `entry` is undefined for an alert that has never fired. */
+function isDue(entry, now) {
+  if (!entry) return true;
+  if (entry.clearSince !== null) return now - entry.clearSince >= ALERT_REARM_DELAY_MS;
+  return entry.deferredUntil !== null && now >= entry.deferredUntil;
+}
+
 /**
  * Evaluates every rule against the session `state`. `history` maps the id of each alert that has
- * fired to the time since which it has been clear, or null. An alert fires again only after it has
- * been clear for `ALERT_REARM_DELAY_MS`.
+ * fired to `{ clearSince, deferredUntil }`. A condition that returns within `ALERT_REARM_DELAY_MS`
+ * is deferred, so that flapping stays silent and a lasting recurrence does not.
  */
 export function evaluateAlerts(history, state, now) {
   const nextHistory = { ...history };
@@ -68,16 +76,21 @@ export function evaluateAlerts(history, state, now) {
   const firedIds = [];
 
   for (const { id, isActive, isClear, supersededBy } of ALERT_RULES) {
-    const clearSince = history[id];
-    const isArmed =
-      !(id in history) || (clearSince !== null && now - clearSince >= ALERT_REARM_DELAY_MS);
-    if (isActive(state)) {
-      nextHistory[id] = null;
-      if (activeIds.includes(supersededBy)) continue;
-      activeIds.push(id);
-      if (isArmed) firedIds.push(id);
-    } else if (clearSince === null && isClear(state)) {
-      nextHistory[id] = now;
+    const entry = history[id];
+    if (!isActive(state)) {
+      if (entry?.clearSince === null && isClear(state)) {
+        nextHistory[id] = { clearSince: now, deferredUntil: null };
+      }
+      continue;
+    }
+
+    const isSuperseded = activeIds.includes(supersededBy);
+    if (!isSuperseded) activeIds.push(id);
+    if (isDue(entry, now)) {
+      nextHistory[id] = { clearSince: null, deferredUntil: null };
+      if (!isSuperseded) firedIds.push(id);
+    } else if (entry.clearSince !== null) {
+      nextHistory[id] = { clearSince: null, deferredUntil: now + ALERT_RECURRENCE_DELAY_MS };
     }
   }
   return { history: nextHistory, activeIds, firedIds };

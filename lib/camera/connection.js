@@ -3,6 +3,8 @@ import { isBluetoothUsable, mayBeRecording } from "./selectors";
 import { createTimer } from "./timer";
 import { CONNECT_RETRY_DELAY_MS, CONNECT_TIMEOUT_MS } from "./timing";
 
+const NO_CONNECT_ERROR = { connectError: null, isHintDismissed: false };
+
 /**
  * Owns `connection`, `isWaking` and `connectError` in the session's `store`, and the link behind
  * them. It connects only when asked; the reconnector decides when to ask again.
@@ -34,11 +36,11 @@ export function createConnection({ store, appStore, transport, deviceId, handler
     deadlineTimer.start(() => failAttempt("unreachable"), deadline - Date.now());
     if (isNewAttempt) openNextLink();
 
-    const { connection, isWaking, connectError } = store.getState();
+    const { connection, isWaking } = store.getState();
     store.setState({
       connection: "connecting",
       isWaking: isWaking || connection === "asleep",
-      connectError: isRiderAction ? null : connectError,
+      ...(isRiderAction && NO_CONNECT_ERROR),
       nextRetryAt: null,
     });
   }
@@ -65,7 +67,7 @@ export function createConnection({ store, appStore, transport, deviceId, handler
     store.setState({
       connection: "connected",
       isWaking: false,
-      connectError: null,
+      ...NO_CONNECT_ERROR,
       sleepSentAt: null,
       sleptAt: null,
     });

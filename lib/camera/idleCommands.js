@@ -18,7 +18,7 @@ export function createIdleCommands({
   tracker,
   showNotice,
   onFeedback,
-  onSleepFailed,
+  onCommandEnded,
 }) {
   // It starts at the timeout, so a suspension just after Sleep cannot use up the window.
   const lateSleepTimer = createTimer();
@@ -62,14 +62,14 @@ export function createIdleCommands({
     const outcome = await sendLoadCommand(createLoadModeRequest(mode), { mode });
     if (outcome === "confirmed") onFeedback({ type: "mode", mode });
     if (store.getState().pendingMode === mode) store.setState({ pendingMode: null });
+    onCommandEnded();
   }
 
-  /** Selects the mode `offset` positions away. With `shouldWrap` the first follows the last. */
-  function stepMode(offset, { shouldWrap }) {
+  /** Selects the mode `offset` positions away. The first follows the last. */
+  function stepMode(offset) {
     const modes = getAvailableModes(store.getState());
     const index = modes.indexOf(getTargetMode()) + offset;
-    const mode = shouldWrap ? modes.at(index % modes.length) : modes[index];
-    if (checkAllowed() && mode) selectMode(mode);
+    selectMode(modes.at(index % modes.length));
   }
 
   /** Resolves to whether the camera confirmed the load. */
@@ -78,6 +78,7 @@ export function createIdleCommands({
     store.setState({ pendingPresetId: id });
     const outcome = await sendLoadCommand(createLoadPresetRequest(id), { presetId: id, mode });
     store.setState({ pendingPresetId: null });
+    onCommandEnded();
     return outcome === "confirmed";
   }
 
@@ -95,7 +96,7 @@ export function createIdleCommands({
     if (outcome === "rejected") clearSleepRequest();
     if (outcome === "timedOut") lateSleepTimer.start(clearSleepRequest, LATE_SLEEP_WINDOW_MS);
     store.setState({ isSleepPending: false });
-    if (link.isOpen()) onSleepFailed();
+    onCommandEnded();
   }
 
   return { selectMode, stepMode, loadPreset, sleep };

@@ -1,9 +1,5 @@
-import {
-  LATE_STOP_WINDOW_MS,
-  MAX_TIMER_DRIFT_MS,
-  SHUTTER_GUARD_MS,
-  STOP_REASON_WINDOW_MS,
-} from "./timing";
+import { createNotice, isLateStart, updateNoticeReason } from "./recordingNotices";
+import { LATE_STOP_WINDOW_MS, MAX_TIMER_DRIFT_MS, SHUTTER_GUARD_MS } from "./timing";
 
 export const IDLE_RECORDING = {
   // "idle", "starting", "recording", "stopping", "saving" or "uncertain".
@@ -23,7 +19,7 @@ export const IDLE_RECORDING = {
   stopSentAt: null,
   // The pending start or stop was sent while uncertain, so its failure proves nothing.
   wasUncertain: false,
-  // The link was lost during a confirmed recording, with no command pending.
+  // The link was lost while the camera was last known to be recording.
   wasInterrupted: false,
   hilightCount: 0,
   // `{ code, at, reason, elapsedSec }`, shown until the next press or until dismissed.
@@ -39,9 +35,9 @@ const TRANSITIONS = {
     startFailed: failStart,
     encodingOn: (state, event) => ({
       ...adoptRecording(IDLE_RECORDING, event),
-      notice: state.notice?.code === "notConfirmed" ? createNotice("startedLate", event) : null,
+      notice: isLateStart(state.notice, event.now) ? createNotice("startedLate", event) : null,
     }),
-    encodingOff: addLateReason,
+    encodingOff: updateNoticeReason,
   },
   starting: {
     startAcknowledged: (state, { now }) => ({
@@ -63,7 +59,7 @@ const TRANSITIONS = {
     // The start was sent before the camera had reported its mode, and took a photo.
     photoModeReported: (state) => (state.isPhotoSequence ? state : IDLE_RECORDING),
     hilightAcknowledged: countHilight,
-    linkLost: (state, event) => ({ ...becomeUncertain(state, event), wasInterrupted: true }),
+    linkLost: interruptRecording,
   },
   stopping: {
     stopAcknowledged: (state, { status }) =>
@@ -73,7 +69,7 @@ const TRANSITIONS = {
     encodingOn: followDuration,
     encodingOff: (state) => (state.hasSeenEncoding ? IDLE_RECORDING : state),
     hilightAcknowledged: countHilight,
-    linkLost: becomeUncertain,
+    linkLost: interruptRecording,
   },
   saving: {
     encodingOff: () => IDLE_RECORDING,
@@ -101,10 +97,6 @@ const TRANSITIONS = {
 export function reduceRecording(state, event) {
   if (event.type === "noticeDismissed") return { ...state, notice: null };
   return TRANSITIONS[state.phase][event.type]?.(state, event) ?? state;
-}
-
-function createNotice(code, { now, reason }, elapsedSec = null) {
-  return { code, at: now, reason, elapsedSec };
 }
 
 function getElapsedSec(state, time) {
@@ -170,12 +162,6 @@ function endRecording(state, event) {
   return becomeIdle(createNotice("stopped", event, getElapsedSec(state, event.now)));
 }
 
-function addLateReason(state, { now, reason }) {
-  const { notice } = state;
-  if (!notice || notice.reason || !reason || now - notice.at > STOP_REASON_WINDOW_MS) return state;
-  return { ...state, notice: { ...notice, reason } };
-}
-
 function becomeUncertain(state, { now, updatedAt }) {
   return {
     ...state,
@@ -190,9 +176,13 @@ function becomeUncertain(state, { now, updatedAt }) {
   };
 }
 
+function interruptRecording(state, event) {
+  return { ...becomeUncertain(state, event), wasInterrupted: true };
+}
+
 function isSameRecording(state, { now, status }) {
   if (state.startedAt === null) return false;
-  // Outside Video mode the duration may count output time, which says nothing about the start.
+  // Outside Video mode the duration may count output time, and so look like a later start.
   if (status.mode !== "video" || status.durationSec === null) return true;
   if (status.durationSec === 0) return false;
   return now - status.durationSec * 1000 <= state.lastConfirmedAt + MAX_TIMER_DRIFT_MS;

@@ -30,9 +30,9 @@ export function createRegistry({
     appStore.setState({ cameras });
   }
 
-  function recordSighting(cameraId, changes) {
+  function updateLastSeen(cameraId, changes) {
     updateCamera(cameraId, changes);
-    repository.saveSighting(findCamera(getCameras(), cameraId)).catch(onStorageError);
+    repository.saveLastSeen(findCamera(getCameras(), cameraId)).catch(onStorageError);
   }
 
   /** Closes the open session, if any, and opens one for the active camera. */
@@ -46,14 +46,14 @@ export function createRegistry({
       return;
     }
 
-    const onSeen = (changes) => recordSighting(camera.id, changes);
+    const onLastSeenChange = (changes) => updateLastSeen(camera.id, changes);
     const session = createSession({
       camera,
       transport,
       appStore,
       settingsStore,
       onFeedback,
-      onSeen,
+      onLastSeenChange,
     });
     const { store } = session;
     const mirrorState = () => remoteStore.setState(store.getState(), true);

@@ -55,10 +55,20 @@ export function getActivePreset({ presets, status }) {
 
 /** Returns the code of the notice that refuses a sleep, mode or preset command, or null. */
 export function getCommandRefusal({ recording, connection, isPressPending, isSleepPending }) {
-  if (mayBeRecording(recording) || isPressPending) return "stopRecordingFirst";
+  if (mayBeRecording(recording)) return "stopRecordingFirst";
   if (recording.phase === "saving") return "stillSaving";
+  if (isPressPending) return "startPending";
   if (connection === "asleep" || isSleepPending) return "wakeFirst";
   return connection === "connected" ? null : "connectFirst";
+}
+
+export function isIdleCommandPending({ isSleepPending, pendingMode, pendingPresetId }) {
+  return isSleepPending || pendingMode !== null || pendingPresetId !== null;
+}
+
+/** True if the record of an inactive `camera` says that it was left recording. */
+export function wasLeftRecording(camera) {
+  return camera.storedStatus !== null && camera.storedStatus.recording !== "idle";
 }
 
 export function findCamera(cameras, cameraId) {

@@ -13,21 +13,27 @@ import { mayBeRecording } from "./selectors";
 import { restoreSessionState } from "./sessionState";
 import { createShutter } from "./shutter";
 import { createStatusSync } from "./statusSync";
-import { createTimer } from "./timer";
-import { TRANSIENT_NOTICE_DURATION_MS } from "./timing";
+import { createTransientNotices } from "./transientNotices";
 
 /**
  * The controller of the active camera; every trigger calls the functions that it returns. Each
  * session has its own store, so a late reply to a closed session cannot change another camera.
  *
- * `onFeedback(event)` reports confirmations, notices and alerts. `onSeen(changes)` reports new
- * values for the camera's record.
+ * `onFeedback(event)` reports confirmations, notices and alerts. `onLastSeenChange(changes)`
+ * reports new values for the camera's record.
  */
-export function createSession({ camera, transport, appStore, settingsStore, onFeedback, onSeen }) {
+export function createSession({
+  camera,
+  transport,
+  appStore,
+  settingsStore,
+  onFeedback,
+  onLastSeenChange,
+}) {
   const deviceId = camera.bleDeviceId;
   const model = findModel(camera.modelId);
   const store = createStore(() => restoreSessionState(camera, model));
-  const noticeTimer = createTimer();
+  const { showNotice, hideNotice } = createTransientNotices({ store, onFeedback });
   let stopPowerMonitor = null;
 
   const connection = createConnection({
@@ -62,12 +68,13 @@ export function createSession({ camera, transport, appStore, settingsStore, onFe
   async function setUpLink(link, { firmware }) {
     shutter.processPress();
     const registration = statusSync.registerStatuses(link);
-    onSeen({ lastSeenAt: Date.now(), firmware });
+    onLastSeenChange({ lastSeenAt: Date.now(), firmware });
     await registration;
     if (!link.isOpen()) return;
     shutter.processPress();
     keepAlive.start(link);
-    presetSync.refreshPresets();
+    await shutter.waitForResends();
+    if (link.isOpen()) presetSync.refreshPresets();
   }
 
   function handleStatuses(statuses) {
@@ -82,7 +89,7 @@ export function createSession({ camera, transport, appStore, settingsStore, onFe
     tracker.handleLinkLoss({ ...connectionState, presetsState: "cached" });
     shutter.handleLinkLoss();
     reconnector.scheduleRetry();
-    onSeen({ lastSeenAt });
+    onLastSeenChange({ lastSeenAt });
   }
 
   function handleConnectFailure() {
@@ -90,24 +97,28 @@ export function createSession({ camera, transport, appStore, settingsStore, onFe
     reconnector.scheduleRetry();
   }
 
-  function showNotice(code) {
-    store.setState({ transientNotice: code });
-    noticeTimer.start(
-      () => store.setState({ transientNotice: null }),
-      TRANSIENT_NOTICE_DURATION_MS,
-    );
-    onFeedback({ type: "notice", notice: { code } });
-  }
-
   /** Connecting is also what wakes a camera. */
   function connect() {
+    hideNotice();
     connection.connect({ isRiderAction: true });
   }
 
   function pressShutter() {
     const { phase } = store.getState().recording;
-    if (phase === "uncertain") connect();
-    else shutter.submitPress({ canStart: phase !== "recording", canStop: phase === "recording" });
+    if (phase === "uncertain") return connect();
+    shutter.submitPress({ canStart: phase !== "recording", canStop: phase === "recording" });
+    hideNotice();
+  }
+
+  // A failure then counts as one to reach an awake camera, and is retried with backoff.
+  function handleCameraAwake() {
+    store.setState({ connection: "disconnected" });
+    connection.connect({ isRiderAction: false });
+  }
+
+  function handleCameraAsleep() {
+    const changes = { connection: "asleep", connectError: null, nextRetryAt: null };
+    tracker.dispatch("cameraAsleep", changes);
   }
 
   function open() {
@@ -118,13 +129,8 @@ export function createSession({ camera, transport, appStore, settingsStore, onFe
       appStore,
       transport,
       deviceId,
-      onAwake: () => connection.connect({ isRiderAction: false }),
-      onAsleep: () =>
-        tracker.dispatch("cameraAsleep", {
-          connection: "asleep",
-          connectError: null,
-          nextRetryAt: null,
-        }),
+      onAwake: handleCameraAwake,
+      onAsleep: handleCameraAsleep,
     });
   }
 
@@ -135,7 +141,7 @@ export function createSession({ camera, transport, appStore, settingsStore, onFe
     reconnector.stop();
     shutter.cancelPress();
     connection.dispose();
-    noticeTimer.stop();
+    hideNotice();
   }
 
   return {
@@ -147,12 +153,12 @@ export function createSession({ camera, transport, appStore, settingsStore, onFe
     submitPress: shutter.submitPress,
     cancelPress: shutter.cancelPress,
     markHilight: createHilightMarker(commandContext),
-    ...createIdleCommands({ ...commandContext, onSleepFailed: shutter.processPress }),
+    ...createIdleCommands({ ...commandContext, onCommandEnded: shutter.processPress }),
     refreshPresets: presetSync.refreshPresets,
     setTouchLock: (isLocked) =>
       store.setState({ isTouchLocked: isLocked && mayBeRecording(store.getState().recording) }),
     dismissNotice: () => tracker.dispatch("noticeDismissed"),
-    dismissConnectError: () => store.setState({ connectError: null }),
+    dismissConnectError: () => store.setState({ isHintDismissed: true }),
     dismissAlert: alertMonitor.dismissAlert,
   };
 }

@@ -3,7 +3,7 @@ import { createTimer } from "./timer";
 import { STATUS_SAVE_INTERVAL_MS } from "./timing";
 
 // A restart must find these values as they were. The others may be one save interval old.
-function getUrgentValues({ connection, isWaking, recording, status, isStatusCurrent }) {
+function getImmediateSaveKey({ connection, isWaking, recording, status, isStatusCurrent }) {
   const isAsleep = connection === "asleep" || isWaking;
   return [isAsleep, isStatusCurrent, recording.phase, status.mode, status.presetId].join();
 }
@@ -45,7 +45,7 @@ export function startSessionPersistence({ store, storedHilightCount, repository,
     // Marks go first, so that an interrupted write never leaves them to a later recording.
     saveHilights(state.recording.hilightCount, previousState.recording.hilightCount);
     savePresets(state.presets, previousState.presets);
-    if (getUrgentValues(state) !== getUrgentValues(previousState)) {
+    if (getImmediateSaveKey(state) !== getImmediateSaveKey(previousState)) {
       saveStatus();
     } else if (state.updatedAt !== previousState.updatedAt && !saveTimer.isRunning()) {
       saveTimer.start(saveStatus, STATUS_SAVE_INTERVAL_MS);

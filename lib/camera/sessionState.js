@@ -11,6 +11,8 @@ export const INITIAL_SESSION_STATE = {
   isWaking: false,
   // null, "unreachable" or "bondLost".
   connectError: null,
+  // The rider has closed the hint for "unreachable", which automatic retries must not reopen.
+  isHintDismissed: false,
   nextRetryAt: null,
   isSleepPending: false,
   // Set while a disconnect counts as the answer to a Sleep command.
@@ -33,6 +35,7 @@ export const INITIAL_SESSION_STATE = {
   presetsState: "cached",
   pendingPresetId: null,
   alertIds: [],
+  lastAlertAt: null,
   // The code of a refusal or failure that is shown briefly.
   transientNotice: null,
 };

@@ -1,5 +1,5 @@
 import { START_REQUEST, STOP_REQUEST } from "../protocol/requests";
-import { getCardFault } from "./selectors";
+import { getCardFault, isIdleCommandPending } from "./selectors";
 import { createTimer } from "./timer";
 import { CONNECT_TIMEOUT_MS, START_RESEND_DELAY_MS } from "./timing";
 
@@ -17,6 +17,7 @@ export function createShutter({ store, connection, tracker, queryStatus, onFeedb
   const deadlineTimer = createTimer();
   const resendTimer = createTimer();
   let press = null;
+  let pressResult = null;
   let isRequestInFlight = false;
 
   /**
@@ -30,7 +31,7 @@ export function createShutter({ store, connection, tracker, queryStatus, onFeedb
     if (press && phase === "recording" && canStop && !needsStatus) discardPress();
     if (press || phase === "starting" || phase === "stopping") return Promise.resolve(null);
 
-    return new Promise((resolve) => {
+    pressResult = new Promise((resolve) => {
       const deadline = Date.now() + CONNECT_TIMEOUT_MS;
       press = { canStart, canStop, needsStatus, requestedAt, deadline, resolve };
       deadlineTimer.start(processPress, CONNECT_TIMEOUT_MS);
@@ -38,6 +39,12 @@ export function createShutter({ store, connection, tracker, queryStatus, onFeedb
       else connectForPress();
       if (press && !press.isSent) tracker.dispatch("noticeDismissed", { isPressPending: true });
     });
+    return pressResult;
+  }
+
+  /** Resolves once no rejected start is waiting to be sent again. */
+  async function waitForResends() {
+    if (press?.wasRejected) await pressResult;
   }
 
   function connectForPress() {
@@ -91,9 +98,9 @@ export function createShutter({ store, connection, tracker, queryStatus, onFeedb
   }
 
   function processStart(link) {
-    const { status, isStatusCurrent, isSleepPending } = store.getState();
-    // The camera is still saving the previous capture, or has yet to answer a stop or Sleep.
-    if (status.isEncoding || isRequestInFlight || isSleepPending) return;
+    const { status, isStatusCurrent } = store.getState();
+    // The camera is still saving the previous capture, or has yet to answer an earlier command.
+    if (status.isEncoding || isRequestInFlight || isIdleCommandPending(store.getState())) return;
     // Only a camera that this press has just woken is expected to reject a start for no reason.
     const isRejectionFinal = !press.hasConnected || (isStatusCurrent && getCardFault(status));
     if (press.wasRejected && isRejectionFinal) failPress();
@@ -125,6 +132,9 @@ export function createShutter({ store, connection, tracker, queryStatus, onFeedb
     if (outcome === "timedOut") {
       tracker.dispatch("startFailed");
       queryStatus();
+    } else {
+      // The link is gone. The striped screen shows that, but the rider may only be listening.
+      onFeedback({ type: "notice", notice: { code: "notConfirmed" } });
     }
     resolve(null);
   }
@@ -170,5 +180,12 @@ export function createShutter({ store, connection, tracker, queryStatus, onFeedb
     if (!connection.getReadyLink()) connection.disconnect();
   }
 
-  return { submitPress, processPress, cancelPress, handleLinkLoss, handleConnectFailure };
+  return {
+    submitPress,
+    waitForResends,
+    processPress,
+    cancelPress,
+    handleLinkLoss,
+    handleConnectFailure,
+  };
 }

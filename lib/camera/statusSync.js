@@ -60,7 +60,7 @@ export function createStatusSync({ store, model, getLink }) {
   }
 
   /** True when a missed Encoding notification could be hiding the start or end of a recording. */
-  function isEncodingInDoubt() {
+  function isEncodingStatusStale() {
     const { status, recording } = store.getState();
     if (status.isEncoding === null)
       return recording.phase === "uncertain" || status.durationSec > 0;
@@ -71,7 +71,7 @@ export function createStatusSync({ store, model, getLink }) {
   function handleKeepAliveReply() {
     store.setState({ updatedAt: Date.now() });
     if (needsRegistration) registerStatuses(getLink());
-    else if (isEncodingInDoubt()) queryStatus();
+    else if (isEncodingStatusStale()) queryStatus();
   }
 
   return { applyStatuses, registerStatuses, queryStatus, handleKeepAliveReply };

@@ -28,6 +28,8 @@ export const PHOTO_SEQUENCE_DELAY_MS = 2000;
 export const SAVE_TIMEOUT_MS = 15_000;
 // For this long after an unconfirmed stop, the end of the recording is attributed to that stop.
 export const LATE_STOP_WINDOW_MS = REQUEST_TIMEOUT_MS + SAVE_TIMEOUT_MS;
+// For this long after an unconfirmed start, a new recording is attributed to that start.
+export const LATE_START_WINDOW_MS = 20_000;
 // For this long after a recording ends, a new status can still explain why.
 export const STOP_REASON_WINDOW_MS = 5000;
 // The camera reports whole seconds, so a smaller difference is rounding.
@@ -39,6 +41,8 @@ export const HILIGHT_INTERVAL_MS = 1000;
 export const ENCODING_STATUS_TIMEOUT_MS = 5000;
 export const STATUS_SAVE_INTERVAL_MS = 60_000;
 export const ALERT_REARM_DELAY_MS = 30_000;
+// A condition that returns before its alert is rearmed fires again only if it lasts this long.
+export const ALERT_RECURRENCE_DELAY_MS = 10_000;
 export const TRANSIENT_NOTICE_DURATION_MS = 4000;
 
 // Pairing

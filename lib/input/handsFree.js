@@ -20,7 +20,7 @@ export function startHandsFree({ stores, volumeKeys, accelerometer }) {
   function handleVolumeKey(direction) {
     const { session } = appStore.getState();
     if (settingsStore.getState().volumeKeys === "mode") {
-      session?.stepMode(direction === "up" ? 1 : -1, { shouldWrap: true });
+      session?.stepMode(direction === "up" ? 1 : -1);
     } else if (direction === "down") {
       session?.markHilight();
     } else if (!remoteStore.getState().isTouchLocked) {
@@ -43,7 +43,7 @@ export function startHandsFree({ stores, volumeKeys, accelerometer }) {
   );
   const setDoubleTapEnabled = createSubscriptionSwitch(subscribeToDoubleTap);
 
-  function update() {
+  function updateListeners() {
     const { isForeground, isRemoteVisible } = appStore.getState();
     const settings = settingsStore.getState();
     const isOnScreen = isForeground && isRemoteVisible;
@@ -51,6 +51,6 @@ export function startHandsFree({ stores, volumeKeys, accelerometer }) {
     setDoubleTapEnabled(isOnScreen && settings.doubleTap);
   }
 
-  appStore.subscribe(update);
-  settingsStore.subscribe(update);
+  appStore.subscribe(updateListeners);
+  settingsStore.subscribe(updateListeners);
 }

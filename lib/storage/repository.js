@@ -82,7 +82,7 @@ export function createRepository(databaseAdapter) {
     return runStatement("UPDATE cameras SET nickname = ? WHERE id = ?", [nickname, cameraId]);
   }
 
-  function saveSighting({ id, lastSeenAt, firmware }) {
+  function saveLastSeen({ id, lastSeenAt, firmware }) {
     const sql = "UPDATE cameras SET last_seen_at = ?, firmware = ? WHERE id = ?";
     return runStatement(sql, [formatTime(lastSeenAt), firmware, id]);
   }
@@ -147,7 +147,7 @@ export function createRepository(databaseAdapter) {
     loadCameras,
     saveCamera,
     renameCamera,
-    saveSighting,
+    saveLastSeen,
     deleteCamera,
     saveStatus,
     replacePresets,

@@ -51,6 +51,7 @@ const NOTICE_TITLES = {
   stoppedUnobserved: "Camera stopped recording",
   stopRecordingFirst: "Stop recording first",
   stillSaving: "Camera is still saving",
+  startPending: "Camera is about to start",
   wakeFirst: "Wake the camera first",
   connectFirst: "Connect to the camera first",
 };

@@ -6,7 +6,7 @@ import {
   pressShutter,
   selectMode,
 } from "../support/actions";
-import { countRequests, getTransientText, getWriteTimes } from "../support/observations";
+import { getTransientText, getWriteTimes } from "../support/observations";
 import {
   advanceTime,
   launchApp,
@@ -108,13 +108,25 @@ describe("a mode change", () => {
     expect(app.getRemote().status.mode).toBe("video");
   });
 
-  test("does not step past the first mode without shouldWrap", async () => {
+  test("steps back from the first mode to the last", async () => {
     const app = await launchApp();
 
-    app.getSession().stepMode(-1, { shouldWrap: false });
+    app.getSession().stepMode(-1);
     await advanceTime(REPLY_MS);
 
-    expect(countRequests(app, "loadGroup")).toBe(0);
+    expect(app.getRemote().status.mode).toBe("timelapse");
+  });
+
+  test("is not overtaken by a start that was pressed after it", async () => {
+    const app = await launchApp();
+    app.getSession().stepMode(1);
+    app.getSession().stepMode(1);
+
+    app.getSession().pressShutter();
+    await advanceTime(2 * REPLY_MS);
+
+    expect(app.fakeCamera.isRecording()).toBe(true);
+    expect(app.fakeCamera.state.groupId).toBe(1002);
   });
 });
 

@@ -90,7 +90,7 @@ describe("when the presets cannot be read", () => {
   test("the mode can still be changed", async () => {
     const app = await launchApp(REFUSING_CAMERA);
 
-    app.getSession().stepMode(1, { shouldWrap: false });
+    app.getSession().stepMode(1);
     await advanceTime(REPLY_MS);
 
     expect(app.getRemote().status.mode).toBe("photo");

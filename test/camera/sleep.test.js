@@ -173,3 +173,15 @@ describe("the advertisement scan", () => {
     expect(app.getConnectTimes()).toHaveLength(1);
   });
 });
+
+test("a camera that was turned on but drops each link is retried with backoff", async () => {
+  const app = await launchSleepingApp();
+  await advanceTime(10_000);
+  app.fakeCamera.setFaults({ droppedConnectionCount: Infinity, bootDurationMs: 120_000 });
+  app.operations.length = 0;
+
+  app.fakeCamera.pressPowerButton();
+  await advanceTime(30_000);
+
+  expect(app.getConnectTimes()).toHaveLength(4);
+});

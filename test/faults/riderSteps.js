@@ -79,7 +79,7 @@ export const RIDER_STEPS = {
   stepMode: {
     weight: 4,
     value: fc.constantFrom(1, -1),
-    run: ({ app }, offset) => app.getSession()?.stepMode(offset, { shouldWrap: true }),
+    run: ({ app }, offset) => app.getSession()?.stepMode(offset),
   },
   loadPreset: {
     weight: 2,

@@ -24,13 +24,9 @@ beforeAll(async () => {
   SQL = await initSqlJs();
 });
 
+// A new fake clock also discards the timers of the previous test.
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date(2027, 0, 11, 9, 41) });
-});
-
-afterEach(() => {
-  jest.clearAllTimers();
-  jest.useRealTimers();
 });
 
 export function advanceTime(durationMs) {

@@ -1,7 +1,7 @@
 import { encodePresetStatus, encodeStatusValues, splitPayload } from "./encoding";
 import { ACTION_NAMES, getRequestName } from "./requests";
 
-const PROCESSING_TIME_MS = 20;
+export const PROCESSING_TIME_MS = 20;
 const DURATION_UPDATE_INTERVAL_MS = 1000;
 
 /** The camera's end of one connection. Subscriptions and registrations end with it. */
