@@ -12,6 +12,7 @@ import { createHaptics } from "./lib/adapters/haptics";
 import { createKeepAwake } from "./lib/adapters/keepAwake";
 import { createNotifications } from "./lib/adapters/notifications";
 import { createQuickActions } from "./lib/adapters/quickActions";
+import { createScreenReader } from "./lib/adapters/screenReader";
 import { createSpeech } from "./lib/adapters/speech";
 import { createVolumeKeys } from "./lib/adapters/volumeKeys";
 import { createWidget } from "./lib/adapters/widget";
@@ -28,6 +29,7 @@ const services = createServices({
   createId: randomUUID,
   appState: createAppState(),
   haptics: createHaptics(),
+  screenReader: createScreenReader(),
   speech: createSpeech(),
   notifications: createNotifications(),
   keepAwake: createKeepAwake(),

@@ -43,6 +43,7 @@ export default function SettingsScreen() {
       </Section>
       <Section title="Connection">
         <Card>
+          <SwitchRow name="keepAwake" title="Keep screen awake" caption="While recording" />
           <SwitchRow
             name="autoReconnect"
             title="Auto-reconnect"
@@ -50,14 +51,9 @@ export default function SettingsScreen() {
           />
         </Card>
       </Section>
-      <Section title="Screen">
+      <Section title="App">
         <Card>
-          <SwitchRow name="keepAwake" title="Keep screen awake" caption="While recording" />
           <ChoiceRow name="theme" title="Theme" options={THEME_OPTIONS} />
-        </Card>
-      </Section>
-      <Section title="About">
-        <Card>
           <LinkRow
             title="About and compatibility"
             caption="Cameras, widgets and shortcuts"

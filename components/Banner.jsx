@@ -1,35 +1,31 @@
 import X from "lucide-react-native/icons/x";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { MAX_NARROW_WIDTH } from "../assets/themes/metrics";
+import { StyleSheet, View } from "react-native";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
 import { Card } from "./Card";
 import { IconButton } from "./IconButton";
 import { useAnnouncement } from "./useAnnouncement";
+import { useIsNarrow } from "./useIsNarrow";
 import { useTheme } from "./useTheme";
 
 /** `action` is `{ label, onPress }`. With `onDismiss` the banner has a close button. */
-export function Banner({ icon: Icon, tone = "warning", title, detail, action, onDismiss }) {
+export function Banner({ icon: Icon, tone = "warning", title, detail, action, onDismiss, style }) {
   const palette = useTheme();
   const hasControl = Boolean(action || onDismiss);
   // On a narrow screen the text needs the width that the icon would take.
-  const isCrowded = useWindowDimensions().width <= MAX_NARROW_WIDTH && hasControl;
+  const isDense = useIsNarrow() && hasControl;
   useAnnouncement([title, detail].filter(Boolean).join(". "));
 
   return (
-    <Card role="alert" style={{ borderColor: `${palette[tone]}66` }}>
+    <Card role="alert" style={[styles.card, { borderColor: `${palette[tone]}66` }, style]}>
       <View style={[styles.row, !hasControl && styles.rowWithoutControl]}>
-        {!isCrowded && <Icon size={24} color={palette[tone]} style={styles.icon} />}
+        {!isDense && <Icon size={24} color={palette[tone]} style={styles.icon} />}
         <View accessible style={styles.text}>
-          <AppText variant="action" style={isCrowded && styles.crowdedTitle}>
+          <AppText variant="action" style={isDense && styles.denseTitle}>
             {title}
           </AppText>
           {Boolean(detail) && (
-            <AppText
-              variant="caption"
-              tone="secondaryText"
-              style={isCrowded && styles.crowdedDetail}
-            >
+            <AppText variant="caption" tone="secondaryText" style={isDense && styles.denseDetail}>
               {detail}
             </AppText>
           )}
@@ -42,11 +38,12 @@ export function Banner({ icon: Icon, tone = "warning", title, detail, action, on
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 64, paddingLeft: 16, flexDirection: "row", alignItems: "center" },
+  card: { justifyContent: "center" },
+  row: { minHeight: 62, paddingLeft: 16, flexDirection: "row", alignItems: "center" },
   rowWithoutControl: { paddingRight: 16 },
   icon: { marginRight: 12 },
   text: { flex: 1, paddingVertical: 9, gap: 1 },
-  crowdedTitle: { fontSize: 15 },
-  crowdedDetail: { fontSize: 13 },
+  denseTitle: { fontSize: 15 },
+  denseDetail: { fontSize: 13 },
   action: { margin: 8, maxWidth: "50%" },
 });

@@ -3,7 +3,7 @@ import { Banner } from "./Banner";
 import { useApp, useServices } from "./useServices";
 
 /** Draws nothing while Bluetooth is usable. */
-export function BluetoothBanner() {
+export function BluetoothBanner({ style }) {
   const { bluetooth } = useServices();
   const bluetoothState = useApp((app) => app.bluetoothState);
 
@@ -13,12 +13,15 @@ export function BluetoothBanner() {
         icon={BluetoothOff}
         title="Bluetooth is off"
         detail="Turn it on to find your camera."
+        style={style}
       />
     );
   }
   if (bluetoothState === "unauthorized") {
     const action = { label: "Open settings", onPress: bluetooth.openSettings };
-    return <Banner icon={BluetoothOff} title="Bluetooth access needed" action={action} />;
+    return (
+      <Banner icon={BluetoothOff} title="Bluetooth access needed" action={action} style={style} />
+    );
   }
   return null;
 }

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 import { BORDER_WIDTH, CARD_RADIUS } from "../assets/themes/metrics";
 import { TEXT_VARIANTS } from "../assets/themes/typography";
@@ -5,6 +6,8 @@ import { MAX_NICKNAME_LENGTH, parseNickname } from "../lib/camera/nickname";
 import { AppText } from "./AppText";
 import { useAnnouncement } from "./useAnnouncement";
 import { useTheme } from "./useTheme";
+
+const FOCUS_DELAY_MS = 150;
 
 /** `form` comes from `useNicknameForm`. */
 export function NicknameField({ form }) {
@@ -14,7 +17,14 @@ export function NicknameField({ form }) {
     backgroundColor: palette.surface,
     borderColor: form.error ? palette.error : palette.text,
   };
+  const inputRef = useRef(null);
   useAnnouncement(form.error);
+
+  // With autoFocus, iOS ignores selectTextOnFocus, and an Android dialog is not yet focusable.
+  useEffect(() => {
+    const timeoutId = setTimeout(() => inputRef.current?.focus(), FOCUS_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
 
   return (
     <View style={styles.field}>
@@ -26,7 +36,7 @@ export function NicknameField({ form }) {
       </View>
       <TextInput
         aria-label="Nickname"
-        autoFocus
+        ref={inputRef}
         selectTextOnFocus
         autoCapitalize="words"
         autoCorrect={false}

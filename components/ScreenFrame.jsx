@@ -3,6 +3,7 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SCREEN_MARGIN } from "../assets/themes/metrics";
+import { AlertBanner } from "./AlertBanner";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
 import { useTheme } from "./useTheme";
@@ -11,7 +12,8 @@ export const CONTENT_GAP = 14;
 
 /**
  * The header and footer around a scroll view. With a `title` it has a back button; `footer` stays
- * above the keyboard. `renderContent(scrollProps)` returns the scroll view.
+ * above the keyboard. Alerts show on every screen, because a recording goes on behind it.
+ * `renderContent(scrollProps)` returns the scroll view.
  */
 export function ScreenFrame({ title, footer, renderContent }) {
   const palette = useTheme();
@@ -38,6 +40,7 @@ export function ScreenFrame({ title, footer, renderContent }) {
           </AppText>
         </View>
       )}
+      <AlertBanner style={styles.alert} />
       {renderContent({
         keyboardShouldPersistTaps: "handled",
         contentContainerStyle: [styles.content, !footer && bottomPadding],
@@ -51,6 +54,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   header: { paddingTop: 8, paddingLeft: 4, flexDirection: "row", alignItems: "center" },
   title: { flex: 1, marginLeft: -4, paddingRight: SCREEN_MARGIN },
+  alert: { marginHorizontal: SCREEN_MARGIN, marginVertical: 4 },
   content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 10 },
   footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 10, gap: 10 },
 });

@@ -3,7 +3,7 @@ import { Banner } from "./Banner";
 import { useApp, useServices } from "./useServices";
 
 /** Draws nothing unless a background write has failed. */
-export function StorageErrorBanner() {
+export function StorageErrorBanner({ style }) {
   const { dismissStorageError } = useServices();
   const hasStorageError = useApp((app) => app.hasStorageError);
   if (!hasStorageError) return null;
@@ -12,8 +12,9 @@ export function StorageErrorBanner() {
     <Banner
       icon={HardDrive}
       title="Could not save on this phone"
-      detail="The remote still works. Free up some space."
+      detail="Free up space. The remote still works."
       onDismiss={dismissStorageError}
+      style={style}
     />
   );
 }

@@ -1,12 +1,13 @@
 import { useEffect, useRef } from "react";
-import { AccessibilityInfo } from "react-native";
+import { useServices } from "./useServices";
 
 /** Has the screen reader announce `text` each time it changes to something other than null. */
 export function useAnnouncement(text, { shouldAnnounceFirst = true } = {}) {
+  const { screenReader } = useServices();
   const lastText = useRef(shouldAnnounceFirst ? null : text);
 
   useEffect(() => {
-    if (text && text !== lastText.current) AccessibilityInfo.announceForAccessibility(text);
+    if (text && text !== lastText.current) screenReader.announce(text);
     lastText.current = text;
-  }, [text]);
+  }, [screenReader, text]);
 }

@@ -55,8 +55,9 @@ export function createServices(adapters) {
     appStore.setState({ hasStorageError: true });
   }
 
-  async function loadStoredData() {
+  async function loadStoredData({ shouldErase = false } = {}) {
     try {
+      if (shouldErase) await database.delete();
       await Promise.all([repository.open(), settingsStore.persist.rehydrate()]);
       registry.loadCameras(await repository.loadCameras());
       appStore.setState({ launchState: "ready" });
@@ -72,9 +73,9 @@ export function createServices(adapters) {
   }
 
   /** The rider's way out of a database that cannot be opened. Never called without consent. */
-  async function eraseDatabase() {
-    await database.delete();
-    await retryLaunch();
+  function eraseDatabase() {
+    launch = loadStoredData({ shouldErase: true });
+    return launch;
   }
 
   function handleForegroundChange(isForeground) {
@@ -109,6 +110,7 @@ export function createServices(adapters) {
   return {
     ...stores,
     bluetooth,
+    screenReader: adapters.screenReader,
     registry,
     discovery,
     pairing,

@@ -12,6 +12,7 @@ const SCENARIOS = { ...setupScenarios, ...remoteScenarios, ...listScenarios };
 const OUTPUT_DIRECTORY = path.resolve(__dirname, "../screenshots");
 const WORKER_COUNT = 2;
 const ANIMATION_MS = 300;
+const THEME_CHANGE_MS = 100;
 
 // The last one is the size at which scenarios run.
 const DEVICES = [
@@ -30,7 +31,7 @@ async function captureState(page, cdpSession, stateName) {
     await page.waitForTimeout(ANIMATION_MS);
     for (const colorScheme of ["light", "dark"]) {
       await page.emulateMedia({ colorScheme });
-      await page.evaluate("new Promise((resolve) => requestAnimationFrame(resolve))");
+      await page.waitForTimeout(THEME_CHANGE_MS);
       const filePath = path.join(
         OUTPUT_DIRECTORY,
         `${width}x${height}-${colorScheme}`,

@@ -2,6 +2,7 @@ import {
   getBatteryPercent,
   isRecordingConfirmed,
   isRecordingUncertain,
+  wasLeftRecording,
 } from "../../lib/camera/selectors";
 import { CONNECTION_LABELS } from "../../lib/text/messages";
 import { formatRelativeTime } from "../../lib/text/time";
@@ -23,11 +24,10 @@ function describeActiveCamera({ recording, connection, status }) {
   };
 }
 
-function describeInactiveCamera({ storedStatus }) {
-  const mayBeRecording = storedStatus !== null && storedStatus.recording !== "idle";
+function describeInactiveCamera(camera) {
   return {
-    label: mayBeRecording ? UNCERTAIN_LABEL : null,
-    batteryPercent: storedStatus?.batteryPercent ?? null,
+    label: wasLeftRecording(camera) ? UNCERTAIN_LABEL : null,
+    batteryPercent: camera.storedStatus?.batteryPercent ?? null,
   };
 }
 

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { mayBeRecording } from "../../lib/camera/selectors";
+import { mayBeRecording, wasLeftRecording } from "../../lib/camera/selectors";
 import { AppText } from "../AppText";
 import { Dialog } from "../Dialog";
 import { useRemote, useServices } from "../useServices";
@@ -12,9 +12,7 @@ export function ForgetDialog({ camera, onClose }) {
   const { registry } = useServices();
   const [state, setState] = useState("asking");
   const isRecordingPossible = useRemote(({ cameraId, recording }) =>
-    cameraId === camera.id
-      ? mayBeRecording(recording)
-      : (camera.storedStatus?.recording ?? "idle") !== "idle",
+    cameraId === camera.id ? mayBeRecording(recording) : wasLeftRecording(camera),
   );
 
   async function forgetCamera() {

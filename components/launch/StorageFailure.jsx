@@ -8,10 +8,13 @@ import { ErrorScreen } from "./ErrorScreen";
 export function StorageFailure({ isDatabaseTooNew }) {
   const { retryLaunch, eraseDatabase } = useServices();
   const [isConfirming, setIsConfirming] = useState(false);
+  const [hasRetried, setHasRetried] = useState(false);
 
-  function handleErase() {
+  // Success unmounts this screen, so only a failure shows the second message.
+  async function recover(action) {
     setIsConfirming(false);
-    eraseDatabase();
+    await action();
+    setHasRetried(true);
   }
 
   if (isDatabaseTooNew) {
@@ -27,9 +30,13 @@ export function StorageFailure({ isDatabaseTooNew }) {
     <ErrorScreen
       icon={HardDrive}
       title="Could not open your cameras"
-      detail="Nothing was deleted. Free up space on this phone, then try again."
+      detail={
+        hasRetried
+          ? "That did not work. Restart this phone, then try again."
+          : "Nothing was deleted. Free up space on this phone, then try again."
+      }
     >
-      <Button label="Try again" onPress={retryLaunch} />
+      <Button label="Try again" onPress={() => recover(retryLaunch)} />
       <Button
         variant="destructive"
         label="Erase and start over"
@@ -39,7 +46,11 @@ export function StorageFailure({ isDatabaseTooNew }) {
         <Dialog
           title="Erase paired cameras?"
           message="You will need to pair each camera again. Footage on the cameras is not affected."
-          confirm={{ label: "Erase", variant: "destructive", onPress: handleErase }}
+          confirm={{
+            label: "Erase",
+            variant: "destructive",
+            onPress: () => recover(eraseDatabase),
+          }}
           onCancel={() => setIsConfirming(false)}
         />
       )}

@@ -6,7 +6,9 @@ import { FALLBACK_DEVICE_NAME } from "./DeviceRow";
 import { Radar } from "./Radar";
 
 export function ConnectStep({ device, onCancel }) {
-  const title = `Pairing with ${device.name ?? FALLBACK_DEVICE_NAME}`;
+  // No-break spaces keep the name on one line.
+  const name = (device.name ?? FALLBACK_DEVICE_NAME).replaceAll(" ", "\u00A0");
+  const title = `Pairing with ${name}`;
   useAnnouncement(title);
 
   return (

@@ -2,6 +2,7 @@ import Camera from "lucide-react-native/icons/camera";
 import { MAX_SIGNAL_LEVEL } from "../../lib/camera/discovery";
 import { findModel } from "../../lib/protocol/models";
 import { Row } from "../Row";
+import { useIsNarrow } from "../useIsNarrow";
 import { SignalBars } from "./SignalBars";
 
 export const FALLBACK_DEVICE_NAME = "GoPro";
@@ -14,9 +15,10 @@ function describeDevice({ modelId, isPairing }) {
 }
 
 export function DeviceRow({ device, onPress }) {
+  const isNarrow = useIsNarrow();
   return (
     <Row
-      icon={Camera}
+      icon={isNarrow ? null : Camera}
       title={device.name ?? FALLBACK_DEVICE_NAME}
       caption={describeDevice(device)}
       aria-valuetext={`Signal ${device.signalLevel} of ${MAX_SIGNAL_LEVEL}`}

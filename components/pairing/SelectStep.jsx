@@ -10,6 +10,7 @@ import { BluetoothBanner } from "../BluetoothBanner";
 import { Button } from "../Button";
 import { LeaveRecordingDialog } from "../LeaveRecordingDialog";
 import { Screen } from "../Screen";
+import { useIsNarrow } from "../useIsNarrow";
 import { useApp, useRemote, useServices } from "../useServices";
 import { NearbyCameras } from "./NearbyCameras";
 import { Radar } from "./Radar";
@@ -39,6 +40,7 @@ export function SelectStep({ pairingErrorCode, onSelect }) {
   const hasBluetooth = useApp(isBluetoothUsable);
   const needsConfirmation = useRemote(({ recording }) => mayBeRecording(recording));
   const [deviceToConfirm, setDeviceToConfirm] = useState(null);
+  const isNarrow = useIsNarrow();
   const error = hasBluetooth && ERROR_MESSAGES[errorCode ?? pairingErrorCode];
 
   useEffect(() => {
@@ -72,12 +74,12 @@ export function SelectStep({ pairingErrorCode, onSelect }) {
         <Radar isActive={scanEndsAt !== null} devices={hasBluetooth ? devices : []} />
       )}
       <View style={styles.instructions}>
-        <AppText role="heading" variant="title" style={styles.centered}>
+        <AppText role="heading" variant={isNarrow ? "rowTitle" : "title"} style={styles.centered}>
           Put your camera in pairing mode
         </AppText>
         <AppText variant="caption" tone="secondaryText" style={[styles.centered, styles.steps]}>
-          On the camera, open Preferences, then{"\n"}Wireless Connections › Connect Device › Quik
-          App.
+          On the camera, open Preferences, then{isNarrow ? " " : "\n"}Wireless Connections › Connect
+          Device › Quik App.
         </AppText>
       </View>
       {hasBluetooth && (

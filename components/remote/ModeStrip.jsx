@@ -44,7 +44,7 @@ export function ModeStrip({ hasIcons }) {
     .runOnJS(true)
     .activeOffsetX([-MIN_SWIPE_DISTANCE, MIN_SWIPE_DISTANCE])
     .onEnd(({ translationX }, isComplete) => {
-      if (isComplete) session.stepMode(translationX < 0 ? 1 : -1, { shouldWrap: true });
+      if (isComplete) session.stepMode(translationX < 0 ? 1 : -1);
     });
 
   const colors = { backgroundColor: palette.surface, borderColor: palette.border };

@@ -68,11 +68,9 @@ export function Remote() {
           <View style={[styles.top, { gap: layout.gap }]}>
             <RemoteHeader layout={layout} />
             <StatusRow layout={layout} />
-            <View style={[styles.banner, { top: layout.bannerTop }]}>
-              <PaletteContext value={themePalette}>
-                <RemoteBanner />
-              </PaletteContext>
-            </View>
+            <PaletteContext value={themePalette}>
+              {isFocused && <RemoteBanner style={[styles.banner, layout.bannerFrame]} />}
+            </PaletteContext>
           </View>
           <Readout layout={layout} />
           <View style={[styles.dial, { marginTop: layout.gap, marginBottom: layout.barGap }]}>

@@ -1,86 +1,33 @@
-import { router } from "expo-router";
-import BatteryLow from "lucide-react-native/icons/battery-low";
-import BatteryWarning from "lucide-react-native/icons/battery-warning";
-import CardSim from "lucide-react-native/icons/card-sim";
-import Clock from "lucide-react-native/icons/clock";
 import Info from "lucide-react-native/icons/info";
-import ThermometerSnowflake from "lucide-react-native/icons/thermometer-snowflake";
-import ThermometerSun from "lucide-react-native/icons/thermometer-sun";
-import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import Unlink from "lucide-react-native/icons/unlink";
 import { isBluetoothUsable } from "../../lib/camera/selectors";
-import { ALERT_MESSAGES, describeNotice } from "../../lib/text/messages";
+import { describeNotice } from "../../lib/text/messages";
+import { AlertBanner } from "../AlertBanner";
 import { Banner } from "../Banner";
 import { BluetoothBanner } from "../BluetoothBanner";
 import { StorageErrorBanner } from "../StorageErrorBanner";
-import { useApp, useRemote, useSession } from "../useServices";
+import { useApp, useRemote } from "../useServices";
+import { ConnectErrorBanner } from "./ConnectErrorBanner";
 
-// Link loss has no entry, because the striped screen is its banner.
-const ALERT_ICONS = {
-  cardMissing: CardSim,
-  cardFull: CardSim,
-  cardError: CardSim,
-  cardSlow: CardSim,
-  overheating: ThermometerSun,
-  tooCold: ThermometerSnowflake,
-  batteryLow: BatteryLow,
-  batteryCritical: BatteryWarning,
-  videoLow: Clock,
-};
-
-function selectMessages({ transientNotice, recording, connectError, alertIds, isTouchLocked }) {
-  const alertId = alertIds.find((id) => id in ALERT_ICONS);
-  return { transientNotice, notice: recording.notice, connectError, alertId, isTouchLocked };
+function selectMessages({ transientNotice, recording, connectError, isHintDismissed, alertIds }) {
+  return {
+    transientNotice,
+    hasNotice: recording.notice !== null,
+    hasConnectError: connectError === "bondLost" || (connectError !== null && !isHintDismissed),
+    // On Remote the striped screen already reports link loss.
+    hasAlert: alertIds.some((id) => id !== "linkLost"),
+  };
 }
 
-/** Shows the most urgent message. Dismissing it reveals the next. */
-export function RemoteBanner() {
-  const session = useSession();
-  const { transientNotice, notice, connectError, alertId, isTouchLocked } =
-    useRemote(selectMessages);
+/** Remote has room for one message, the most urgent. */
+export function RemoteBanner({ style }) {
+  const { transientNotice, hasNotice, hasConnectError, hasAlert } = useRemote(selectMessages);
   const hasBluetooth = useApp(isBluetoothUsable);
-  const unlessLocked = (control) => (isTouchLocked ? undefined : control);
 
-  if (transientNotice) return <Banner icon={Info} {...describeNotice({ code: transientNotice })} />;
-  if (notice) {
-    return (
-      <Banner
-        icon={TriangleAlert}
-        {...describeNotice(notice)}
-        onDismiss={unlessLocked(session.dismissNotice)}
-      />
-    );
+  if (transientNotice) {
+    return <Banner icon={Info} {...describeNotice({ code: transientNotice })} style={style} />;
   }
-  if (!hasBluetooth) return <BluetoothBanner />;
-  if (connectError === "bondLost") {
-    const action = { label: "Pair again", onPress: () => router.navigate("/pair") };
-    return (
-      <Banner
-        icon={Unlink}
-        title="Camera no longer knows this phone"
-        action={unlessLocked(action)}
-      />
-    );
-  }
-  if (connectError) {
-    return (
-      <Banner
-        icon={Unlink}
-        title="Could not reach the camera"
-        detail="Move closer, close the Quik app, or press the camera’s power button."
-        onDismiss={unlessLocked(session.dismissConnectError)}
-      />
-    );
-  }
-  if (alertId) {
-    const dismissAlert = () => session.dismissAlert(alertId);
-    return (
-      <Banner
-        icon={ALERT_ICONS[alertId]}
-        {...ALERT_MESSAGES[alertId]}
-        onDismiss={unlessLocked(dismissAlert)}
-      />
-    );
-  }
-  return <StorageErrorBanner />;
+  if (hasNotice || hasAlert) return <AlertBanner style={style} />;
+  if (!hasBluetooth) return <BluetoothBanner style={style} />;
+  if (hasConnectError) return <ConnectErrorBanner style={style} />;
+  return <StorageErrorBanner style={style} />;
 }

@@ -10,7 +10,7 @@ import { ScalePressable } from "../ScalePressable";
 import { useAnnouncement } from "../useAnnouncement";
 import { useActiveCamera, useRemote } from "../useServices";
 import { useTheme } from "../useTheme";
-import { PowerButton } from "./PowerButton";
+import { HeaderAction } from "./HeaderAction";
 
 const CONNECTION_TONES = {
   connected: "success",
@@ -24,7 +24,7 @@ const MAX_FULL_SIZE_LENGTH = 13;
 export function RemoteHeader({ layout }) {
   const palette = useTheme();
   const nickname = useActiveCamera()?.nickname ?? "";
-  const isCrowded = layout.isNarrow || nickname.length > MAX_FULL_SIZE_LENGTH;
+  const hasSmallText = layout.isNarrow || nickname.length > MAX_FULL_SIZE_LENGTH;
   const connection = useRemote((remote) => remote.connection);
   const isLocked = useRemote((remote) => remote.isTouchLocked);
   const connectionLabel = CONNECTION_LABELS[connection];
@@ -45,7 +45,7 @@ export function RemoteHeader({ layout }) {
           <AppText
             variant="cameraName"
             numberOfLines={1}
-            style={[styles.nickname, isCrowded && styles.crowdedNickname]}
+            style={[styles.nickname, hasSmallText && styles.smallNickname]}
           >
             {nickname}
           </AppText>
@@ -60,7 +60,7 @@ export function RemoteHeader({ layout }) {
           </AppText>
         </View>
       </ScalePressable>
-      <PowerButton />
+      <HeaderAction />
       <IconButton
         label="Settings"
         icon={Ellipsis}
@@ -76,6 +76,6 @@ const styles = StyleSheet.create({
   camera: { flex: 1, justifyContent: "center", gap: 2 },
   line: { flexDirection: "row", alignItems: "center", gap: 6 },
   nickname: { flexShrink: 1, lineHeight: 34 },
-  crowdedNickname: { fontSize: 20 },
+  smallNickname: { fontSize: 20 },
   dot: { width: 9, height: 9, borderRadius: 5 },
 });

@@ -1,4 +1,4 @@
-import { isRecordingUncertain } from "../../lib/camera/selectors";
+import { isRecordingConfirmed, isRecordingUncertain } from "../../lib/camera/selectors";
 
 function getUncertainState({ recording, connection, isStatusCurrent }) {
   const state = { shape: "uncertain", label: "Reconnect to camera" };
@@ -44,7 +44,7 @@ function getIdleState(remote) {
 export function selectDialState(remote) {
   const { recording } = remote;
   if (isRecordingUncertain(recording)) return getUncertainState(remote);
-  if (recording.phase === "recording" || recording.phase === "stopping") {
+  if (isRecordingConfirmed(recording)) {
     return { shape: "stop", label: "Stop recording", isWaiting: recording.phase === "stopping" };
   }
   return getIdleState(remote);

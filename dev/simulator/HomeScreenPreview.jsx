@@ -25,7 +25,7 @@ export function HomeScreenPreview({ phone }) {
               <Button
                 key={action}
                 isSmall
-                variant="secondary"
+
                 label={label}
                 onPress={() => phone.quickActions.request(action)}
               />

@@ -21,6 +21,7 @@ export function OutputLog({ camera, outputs }) {
   const logs = [
     { name: "Commands", entries: commands.map(describeCommand), separator: "\n" },
     { name: "Haptics", entries: outputs.haptics, separator: ", " },
+    { name: "Screen reader", entries: outputs.announcements, separator: ", " },
     { name: "Speech", entries: outputs.speech, separator: ", " },
     {
       name: "Notifications",

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { darkPalette } from "../../assets/themes/palettes";
+import { ThemeProvider } from "../../components/ThemeProvider";
 import { useApp } from "../../components/useServices";
 import { CameraPanel } from "./CameraPanel";
 import { HomeScreenPreview } from "./HomeScreenPreview";
@@ -33,7 +34,11 @@ export function SimulatorFrame({ simulator, children }) {
         <View aria-hidden={isInBackground} style={styles.fill}>
           {children}
         </View>
-        {isInBackground && <HomeScreenPreview phone={simulator.phone} />}
+        {isInBackground && (
+          <ThemeProvider>
+            <HomeScreenPreview phone={simulator.phone} />
+          </ThemeProvider>
+        )}
       </View>
       {isWide && <PanelScroller style={styles.sidePanel}>{phonePanel}</PanelScroller>}
       {!isWide && isPanelOpen && (

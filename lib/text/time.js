@@ -43,9 +43,9 @@ export function formatCountdown(time, now) {
   return `${Math.max(0, Math.ceil(dayjs(time).diff(now, "second", true)))}s`;
 }
 
-/** "3 hours ago". */
+/** "just now", or "3 hours ago". */
 export function formatRelativeTime(time, now) {
-  return dayjs(Math.min(time, now)).from(now);
+  return dayjs(now).diff(time, "minute") < 1 ? "just now" : dayjs(time).from(now);
 }
 
 /** "09:41" on the day of `now`, else "9 Jan". */

@@ -27,6 +27,7 @@ export function createFakePhone({ bluetoothState = "on", isForeground = true } =
     haptics: [],
     speech: [],
     speechStopCount: 0,
+    announcements: [],
     // `{ kind: "confirmation" | "alert", title, body, shouldVibrate }`
     notifications: [],
     notificationRequestCount: 0,
@@ -63,6 +64,7 @@ export function createFakePhone({ bluetoothState = "on", isForeground = true } =
       speak: (text) => appendOutput("speech", text),
       stop: () => countOutput("speechStopCount"),
     },
+    screenReader: { announce: (text) => appendOutput("announcements", text) },
     notifications: {
       requestPermission: () => countOutput("notificationRequestCount"),
       postConfirmation: (content) =>

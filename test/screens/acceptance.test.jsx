@@ -1,3 +1,4 @@
+import { createCameraOptions, STATUS_IDS } from "../support/actions";
 import {
   isScreenSolidRed,
   pairCamera,
@@ -7,11 +8,8 @@ import {
   screen,
   simulate,
   waitMs,
-  withCamera,
 } from "../support/renderApp";
 import { CONNECT_MS, WAKE_MS } from "../support/testApp";
-
-const BATTERY_STATUS_ID = 70;
 
 test("1: a fresh install shows the empty start", async () => {
   await renderApp({ cameras: [] });
@@ -33,7 +31,7 @@ test("2: pairing a camera as Helmet opens a connected Remote with its battery", 
 
 describe("3: the shutter", () => {
   test("shows no red, timer or haptic before the acknowledgement", async () => {
-    const { phone } = await renderApp(withCamera({ faults: { replyDelayMs: 2000 } }));
+    const { phone } = await renderApp(createCameraOptions({ faults: { replyDelayMs: 2000 } }));
 
     await press("Start recording", { durationMs: 1900 });
 
@@ -54,7 +52,7 @@ describe("3: the shutter", () => {
 
   test("returns to idle when the acknowledgement takes 6 s", async () => {
     const faults = { commandDelayMs: 6000, ignoresShutter: true };
-    const { phone } = await renderApp(withCamera({ faults }));
+    const { phone } = await renderApp(createCameraOptions({ faults }));
 
     await press("Start recording", { durationMs: 7000 });
 
@@ -180,9 +178,9 @@ test("11: Bluetooth off shows Not connected on the chip and the widget at once",
 });
 
 test("12: a status without battery shows a dash and does not block the shutter", async () => {
-  const faults = { omittedStatusIds: [BATTERY_STATUS_ID] };
+  const faults = { omittedStatusIds: [STATUS_IDS.battery] };
 
-  await renderRecordingApp(withCamera({ faults }));
+  await renderRecordingApp(createCameraOptions({ faults }));
 
   expect(isScreenSolidRed()).toBe(true);
   expect(screen.getByLabelText("Battery: unknown")).toHaveTextContent(/—/);

@@ -1,4 +1,4 @@
-import { AccessibilityInfo, StatusBar } from "react-native";
+import { StatusBar } from "react-native";
 import {
   press,
   renderApp,
@@ -21,12 +21,6 @@ function findControls() {
 function getLabel({ props }) {
   return props.accessibilityLabel ?? props["aria-label"];
 }
-
-function getAnnouncements() {
-  return AccessibilityInfo.announceForAccessibility.mock.calls.flat();
-}
-
-beforeEach(() => AccessibilityInfo.announceForAccessibility.mockClear());
 
 describe.each([
   ["idle Remote", []],
@@ -70,35 +64,35 @@ test("Remote's controls are read from top to bottom", async () => {
 
 describe("the screen reader announces", () => {
   test("the start and the end of a recording", async () => {
-    await renderRecordingApp();
+    const { phone } = await renderRecordingApp();
 
     await press("Stop recording");
 
-    expect(getAnnouncements().slice(-2)).toEqual(["Recording", "Not recording"]);
+    expect(phone.outputs.announcements.slice(-2)).toEqual(["Recording", "Not recording"]);
   });
 
   test("link loss during a recording", async () => {
-    const { fakeCamera } = await renderRecordingApp();
+    const { fakeCamera, phone } = await renderRecordingApp();
 
     await simulate(fakeCamera.dropLink);
 
-    expect(getAnnouncements()).toContain("Camera may still be recording");
+    expect(phone.outputs.announcements).toContain("Camera may still be recording");
   });
 
   test("an alert", async () => {
-    const { fakeCamera } = await renderApp();
+    const { fakeCamera, phone } = await renderApp();
 
     await simulate(() => fakeCamera.update({ card: "full" }));
 
-    expect(getAnnouncements()).toContain("Card is full. Swap the card or delete footage.");
+    expect(phone.outputs.announcements).toContain("Card is full. Swap the card or delete footage.");
   });
 
   test("a pairing failure", async () => {
-    await renderApp({ cameras: [{ modelId: 70 }], initialUrl: "/pair" });
+    const { phone } = await renderApp({ cameras: [{ modelId: 70 }], initialUrl: "/pair" });
 
     await selectNearbyCamera(/^GoPro/);
 
-    expect(getAnnouncements().at(-1)).toMatch(/^Model not supported/);
+    expect(phone.outputs.announcements.at(-1)).toMatch(/^Model not supported/);
   });
 });
 

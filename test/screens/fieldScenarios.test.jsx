@@ -1,4 +1,5 @@
 // Failures that riders have reported with other remotes, replayed on the fake camera.
+import { createCameraOptions, suspendProcess } from "../support/actions";
 import {
   isScreenSolidRed,
   press,
@@ -8,7 +9,6 @@ import {
   selectNearbyCamera,
   simulate,
   waitMs,
-  withCamera,
 } from "../support/renderApp";
 import { CONNECT_MS, REPLY_MS, WAKE_MS } from "../support/testApp";
 
@@ -22,7 +22,7 @@ function getRequestNames(fakeCamera) {
 describe("a camera that stops by itself after 27 minutes", () => {
   async function stopAfter27Minutes() {
     const captureStartedAt = Date.now() - 27 * MINUTE_MS;
-    const { fakeCamera } = await renderApp(withCamera({ captureStartedAt }));
+    const { fakeCamera } = await renderApp(createCameraOptions({ captureStartedAt }));
     await simulate(() => fakeCamera.abortCapture());
   }
 
@@ -147,7 +147,7 @@ describe("a camera that rejects commands while booting", () => {
 
 describe("a HERO13 whose first connection after waking drops", () => {
   async function wakeAndRecord() {
-    const app = await renderApp(withCamera({ modelId: 65 }));
+    const app = await renderApp(createCameraOptions({ modelId: 65 }));
     await press("Sleep");
     app.fakeCamera.setFaults({ droppedConnectionCount: 1 });
     await press("Start recording", { durationMs: 15_000 });
@@ -168,7 +168,7 @@ describe("a HERO13 whose first connection after waking drops", () => {
 });
 
 test("a camera held by another app gets a hint that names Quik", async () => {
-  await renderApp(withCamera({ isHeldByOtherApp: true }));
+  await renderApp(createCameraOptions({ isHeldByOtherApp: true }));
 
   await waitMs(15_000);
 
@@ -176,7 +176,7 @@ test("a camera held by another app gets a hint that names Quik", async () => {
 });
 
 describe("a bond lost to a factory reset", () => {
-  const RESET_CAMERA = withCamera({ isBonded: false, isPairingMode: true });
+  const RESET_CAMERA = createCameraOptions({ isBonded: false, isPairingMode: true });
 
   test("stops the retries", async () => {
     const app = await renderApp(RESET_CAMERA);
@@ -224,8 +224,7 @@ describe("a camera asleep for over 8 hours", () => {
 
 describe("a camera already 754 s into a recording at connect", () => {
   function renderLateApp() {
-    // The first status arrives just under a second after launch.
-    return renderApp(withCamera({ captureStartedAt: Date.now() - 754_000 }));
+    return renderApp(createCameraOptions({ captureStartedAt: Date.now() - 754_000 }));
   }
 
   test("shows 12:34", async () => {
@@ -253,7 +252,7 @@ describe("a camera already 754 s into a recording at connect", () => {
 });
 
 test("a save that takes 8 s shows Saving…, with no error and no return to red", async () => {
-  await renderRecordingApp(withCamera({ faults: { saveDurationMs: 8000 } }));
+  await renderRecordingApp(createCameraOptions({ faults: { saveDurationMs: 8000 } }));
   await press("Stop recording");
 
   const samples = [];
@@ -275,20 +274,22 @@ test("a custom preset name split across packets is shown whole", async () => {
   const customName = "Schnée 雪山滑雪 🏔️ día";
   const presets = [{ id: 0, groupId: 1000, titleId: 94, customName, settings: [] }];
 
-  await renderApp(withCamera({ presets }));
+  await renderApp(createCameraOptions({ presets }));
 
   expect(screen.getByText(customName)).toBeOnTheScreen();
 });
 
 test("a refused preset query mismatches no reply, and the shutter works", async () => {
-  await renderRecordingApp(withCamera({ modelId: 57, faults: { refusesPresetQuery: true } }));
+  await renderRecordingApp(
+    createCameraOptions({ modelId: 57, faults: { refusesPresetQuery: true } }),
+  );
 
   expect(screen.getByLabelText("Battery: 82%")).toBeOnTheScreen();
   expect(isScreenSolidRed()).toBe(true);
 });
 
 describe("timers that freeze for 5 minutes", () => {
-  const freezeTimers = () => jest.setSystemTime(Date.now() + 5 * MINUTE_MS);
+  const freezeTimers = () => suspendProcess(5 * MINUTE_MS);
 
   test("send one probe on resume and keep the link", async () => {
     const { fakeCamera } = await renderApp();

@@ -26,6 +26,14 @@ describe("a database that cannot be opened", () => {
     expect(screen.getByText("Helmet")).toBeOnTheScreen();
   });
 
+  test("says when another try fails too", async () => {
+    await renderStorageFailure();
+
+    await press("Try again");
+
+    expect(screen.getByText(/^That did not work/)).toBeOnTheScreen();
+  });
+
   test("is kept until the rider confirms the erase", async () => {
     const { storage } = await renderStorageFailure();
 

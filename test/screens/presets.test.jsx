@@ -1,8 +1,9 @@
-import { press, renderApp, screen, waitMs, withCamera } from "../support/renderApp";
+import { createCameraOptions } from "../support/actions";
+import { press, renderApp, screen, waitMs } from "../support/renderApp";
 import { WAKE_MS } from "../support/testApp";
 
 async function renderPresets(cameraOptions) {
-  const app = await renderApp(withCamera(cameraOptions));
+  const app = await renderApp(createCameraOptions(cameraOptions));
   await press("Presets");
   return app;
 }

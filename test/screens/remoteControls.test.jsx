@@ -1,6 +1,7 @@
 import { fireEvent, userEvent } from "@testing-library/react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { getAnimatedStyle } from "react-native-reanimated";
+import { createCameraOptions, STATUS_IDS } from "../support/actions";
 import {
   isScreenSolidRed,
   press,
@@ -9,11 +10,8 @@ import {
   screen,
   simulate,
   waitMs,
-  withCamera,
 } from "../support/renderApp";
 import { CONNECT_MS, REPLY_MS, WAKE_MS } from "../support/testApp";
-
-const ENCODING_STATUS_ID = 10;
 
 describe("the mode strip", () => {
   test.each([
@@ -31,7 +29,7 @@ describe("the mode strip", () => {
   });
 
   test("keeps the old mode until the camera confirms", async () => {
-    await renderApp(withCamera({ faults: { commandDelayMs: 2000 } }));
+    await renderApp(createCameraOptions({ faults: { commandDelayMs: 2000 } }));
 
     await press("Photo", { role: "radio" });
 
@@ -123,7 +121,7 @@ describe("the uncertain screen", () => {
     "offers %s when the camera does not report Encoding",
     async (name, requestName, expectedCount) => {
       const { fakeCamera } = await renderUncertainApp(
-        withCamera({ faults: { omittedStatusIds: [ENCODING_STATUS_ID] } }),
+        createCameraOptions({ faults: { omittedStatusIds: [STATUS_IDS.encoding] } }),
       );
       await waitMs(2000 + CONNECT_MS);
 

@@ -1,4 +1,5 @@
 import { darkPalette } from "../../assets/themes/palettes";
+import { createCameraOptions } from "../support/actions";
 import {
   press,
   renderApp,
@@ -6,7 +7,6 @@ import {
   screen,
   simulate,
   waitMs,
-  withCamera,
 } from "../support/renderApp";
 
 describe("the status row", () => {
@@ -25,7 +25,7 @@ describe("the status row", () => {
     ["error", "Error"],
     ["unknown", "unknown"],
   ])("labels the card status %s as %s", async (card, expectedLabel) => {
-    await renderApp(withCamera({ card }));
+    await renderApp(createCameraOptions({ card }));
 
     expect(screen.getByLabelText(`Card: ${expectedLabel}`)).toBeOnTheScreen();
   });
@@ -77,7 +77,7 @@ describe("an alert banner", () => {
   });
 
   test("reveals the next alert when dismissed", async () => {
-    await renderApp(withCamera({ isOverheating: true, batteryPercent: 15 }));
+    await renderApp(createCameraOptions({ isOverheating: true, batteryPercent: 15 }));
 
     await press("Dismiss");
 

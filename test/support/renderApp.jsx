@@ -54,11 +54,6 @@ export async function renderApp(options) {
   return mountApp(await createTestApp(options), options);
 }
 
-/** Options for `renderApp` with one paired camera, whose state and faults `cameraOptions` set. */
-export function withCamera(cameraOptions) {
-  return { cameras: [{ nickname: "Helmet", ...cameraOptions }] };
-}
-
 export async function renderRecordingApp(options) {
   const app = await renderApp(options);
   await press("Start recording");

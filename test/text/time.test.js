@@ -52,8 +52,8 @@ test.each([
 
 test.each([
   [3 * HOUR_MS, "3 hours ago"],
-  [0, "a few seconds ago"],
-  [-HOUR_MS, "a few seconds ago"],
+  [0, "just now"],
+  [-HOUR_MS, "just now"],
 ])("formatRelativeTime of %i ms is %j", (ageMs, expectedText) => {
   expect(formatRelativeTime(NOW - ageMs, NOW)).toBe(expectedText);
 });

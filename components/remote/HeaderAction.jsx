@@ -10,7 +10,7 @@ import {
 import { IconButton } from "../IconButton";
 import { useApp, useRemote, useSession } from "../useServices";
 
-function getPowerAction({ recording, connection, isWaking, isTouchLocked }) {
+function selectAction({ recording, connection, isWaking, isTouchLocked }) {
   if (isTouchLocked || isRecordingUncertain(recording)) return null;
   if (isRecordingConfirmed(recording)) return "lock";
   if (connection === "asleep" || isWaking) return "wake";
@@ -18,9 +18,9 @@ function getPowerAction({ recording, connection, isWaking, isTouchLocked }) {
 }
 
 /** The header's first slot: sleep, wake or connect, and the touch lock while recording. */
-export function PowerButton() {
+export function HeaderAction() {
   const session = useSession();
-  const action = useRemote(getPowerAction);
+  const action = useRemote(selectAction);
   const isBusy = useRemote((remote) => remote.connection === "connecting" || remote.isSleepPending);
   const hasBluetooth = useApp(isBluetoothUsable);
   if (!action) return null;
