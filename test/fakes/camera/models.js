@@ -34,8 +34,6 @@ const MODELS = {
   70: { name: "LIT HERO", firmware: "H25.03.01.10.00" },
 };
 
-export const FAKE_MODEL_IDS = Object.keys(MODELS).map(Number);
-
 export function getFakeModel(modelId) {
   return { ...MODEL_DEFAULTS, ...MODELS[modelId] };
 }
