@@ -78,8 +78,8 @@ export function SelectStep({ pairingErrorCode, onSelect }) {
           Put your camera in pairing mode
         </AppText>
         <AppText variant="caption" tone="secondaryText" style={[styles.centered, styles.steps]}>
-          On the camera, open Preferences, then{isNarrow ? " " : "\n"}Wireless Connections › Connect
-          Device › Quik App.
+          On the camera, open Preferences, then{"\n"}Wireless Connections ›{isNarrow ? "\n" : " "}
+          Connect Device › Quik App.
         </AppText>
       </View>
       {hasBluetooth && (

@@ -5,6 +5,7 @@ import { recordingPalette, SHUTTER_COLOR, STRIPE_COLORS } from "../../assets/the
 import { AppText } from "../../components/AppText";
 import { createStripePath } from "../../components/remote/stripePath";
 import { ScalePressable } from "../../components/ScalePressable";
+import { useIsNarrow } from "../../components/useIsNarrow";
 import { PaletteContext, useTheme } from "../../components/useTheme";
 
 const HEIGHT = 140;
@@ -13,6 +14,7 @@ const MAX_WIDTH = 400;
 /** Draws the snapshot that the native widgets draw. They cannot run in a browser. */
 export function WidgetPreview({ snapshot, onToggle }) {
   const themePalette = useTheme();
+  const isNarrow = useIsNarrow();
   if (!snapshot) return null;
   const { nickname, state, label, detail } = snapshot;
   const isRed = state === "recording" || state === "uncertain";
@@ -34,7 +36,7 @@ export function WidgetPreview({ snapshot, onToggle }) {
               {nickname}
             </AppText>
           </View>
-          <AppText variant="cameraName">{label}</AppText>
+          <AppText variant={isNarrow ? "title" : "cameraName"}>{label}</AppText>
           <AppText variant="label" tone="secondaryText">
             {detail}
           </AppText>

@@ -20,6 +20,8 @@ module.exports = {
     await capture("presets-recording");
     await app.simulate("Shutter button", "Power button");
     await app.waitForText("Wake the camera first");
+    await capture("presets-with-alert");
+    await app.press("Dismiss");
     await capture("presets-no-link");
     await app.simulate("Refuse preset query");
     await app.press("Wake");
