@@ -19,6 +19,16 @@ async function openPreview(browser, url, contextOptions = {}) {
     return page.getByText(text, { exact: true }).filter({ visible: true }).first().waitFor();
   }
 
+  // Waiting for one exact timer text could miss its second on a slow machine.
+  function waitForElapsed(elapsedSec) {
+    return page.waitForFunction((minimumSec) => {
+      const [minutes, seconds] = globalThis.document
+        .querySelector("[role=timer]")
+        .textContent.split(":");
+      return 60 * Number(minutes) + Number(seconds) >= minimumSec;
+    }, elapsedSec);
+  }
+
   async function runInPanel(callback) {
     await press("Simulator");
     const result = await callback(page.getByTestId("simulator-panel"));
@@ -79,6 +89,7 @@ async function openPreview(browser, url, contextOptions = {}) {
     findControl,
     press,
     waitForText,
+    waitForElapsed,
     simulate,
     relaunch,
     readPanel,

@@ -25,9 +25,9 @@ module.exports = {
     await app.waitForText("Standard");
     await app.startRecording();
     await app.press("HiLight");
-    await app.waitForText("00:02");
+    await app.waitForElapsed(2);
     await app.press("HiLight");
-    await app.waitForText("00:17");
+    await app.waitForElapsed(17);
     await capture("remote-recording");
     await app.simulate("Skip an hour");
     await capture("remote-recording-over-an-hour");
@@ -64,11 +64,11 @@ module.exports = {
   async linkLoss(app, capture) {
     await app.pairFirstCamera();
     await app.startRecording();
-    await app.waitForText("00:04");
+    await app.waitForElapsed(4);
     await app.simulate("In range");
     await app.waitForText("Could not reach the camera");
     await capture("remote-uncertain-with-hint");
-    await app.waitForText("Next try in 8s");
+    await app.waitForText(/^Next try in [5-8]s$/);
     await app.press("Dismiss");
     await capture("remote-uncertain");
     await app.simulate("Omit encoding", "In range");

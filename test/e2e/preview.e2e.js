@@ -53,7 +53,7 @@ async function getCenter(locator) {
 testFlow("records, marks two HiLights and stops", async (app) => {
   await app.startRecording();
   await app.press("HiLight");
-  await app.waitForText("00:03");
+  await app.waitForElapsed(3);
   await app.press("HiLight");
   await app.waitForText("2");
   assert.equal(await getBackgroundColor(app), RECORDING_COLOR);
