@@ -6,7 +6,8 @@ module.exports = [
   "android.permission.WRITE_EXTERNAL_STORAGE",
   // expo-sensors, for its pedometer
   "android.permission.ACTIVITY_RECOGNITION",
-  // expo-notifications and WorkManager, to restore scheduled work after a restart
+  // expo-notifications and WorkManager, to restore scheduled work after a restart. expo-task-manager
+  // needs it only to schedule a job, and quick actions execute their task directly.
   "android.permission.RECEIVE_BOOT_COMPLETED",
   // Firebase Messaging, through expo-notifications
   "com.google.android.c2dm.permission.RECEIVE",

@@ -3,8 +3,8 @@ import { drawAllWidgets, registerDrawHandler } from "../../widgets/drawWidgets";
 import { isSameStatus } from "../../widgets/snapshotExpiry";
 import { warnOnFailure } from "./warnOnFailure";
 
-// Android may delay an inexact alarm by 75 % of its interval, so one set for 3 minutes fires by
-// about 5. An early alarm does no harm, because it draws the live snapshot.
+// Android promises an inexact alarm only within an hour, so this one is set before the expiry to
+// absorb a short delay. An early alarm does no harm: it draws the live snapshot.
 const ALARM_LEAD_MS = 2 * 60_000;
 
 // A killed app gets no callback, so an alarm redraws the widget. A status that does not expire
